@@ -1,0 +1,48 @@
+import {index, integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {syncedColumns} from './syncedColumns';
+
+export const records = sqliteTable(
+  'records',
+  {
+    ...syncedColumns,
+    releaseId: integer(),
+    masterId: integer(),
+    artist: text().notNull(),
+    title: text().notNull(),
+    label: text(),
+    catalogNo: text(),
+    barcode: text(),
+    year: integer(),
+    format: text(),
+    country: text(),
+    status: text({enum: ['owned', 'wanted']}).notNull(),
+    source: text({enum: ['sweep', 'dig', 'manual', 'import']}).notNull(),
+    confidence: real().notNull().default(1),
+    manuallyCorrected: integer({mode: 'boolean'}).notNull().default(false),
+    isPressingConfirmed: integer({mode: 'boolean'}).notNull().default(false),
+    notes: text(),
+    rating: integer(),
+    mediaCondition: text(),
+    sleeveCondition: text(),
+    collectionFolder: text(),
+
+    // The columns below never leave the phone.
+    spinePhotoPath: text(),
+    spineText: text(),
+    // Derived from the synced columns by `getDerivedColumns`.
+    nameKey: text().notNull(),
+    searchText: text().notNull(),
+    artistSortKey: text().notNull(),
+    titleSortKey: text().notNull(),
+  },
+  table => [
+    index('records_release_id').on(table.releaseId),
+    index('records_master_id').on(table.masterId),
+    index('records_barcode').on(table.barcode),
+    index('records_name_key').on(table.nameKey),
+  ],
+);
+
+/** The spec's Record; `Record` is a built-in TypeScript type. */
+export type VinylRecord = typeof records.$inferSelect;
+export type RecordStatus = VinylRecord['status'];
