@@ -1,5 +1,8 @@
+import {sql} from 'drizzle-orm';
 import {index, integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {syncedColumns} from './syncedColumns';
+
+const isLive = sql`deleted_at is null`;
 
 export const records = sqliteTable(
   'records',
@@ -25,6 +28,8 @@ export const records = sqliteTable(
     mediaCondition: text(),
     sleeveCondition: text(),
     collectionFolder: text(),
+    /** Identifies the imported row, so that it still matches after an edit. */
+    importKey: text(),
 
     // The columns below never leave the phone.
     spinePhotoPath: text(),
@@ -40,6 +45,26 @@ export const records = sqliteTable(
     index('records_master_id').on(table.masterId),
     index('records_barcode').on(table.barcode),
     index('records_name_key').on(table.nameKey),
+    // One index for each sort order, and one that covers counts and searches.
+    index('records_by_added')
+      .on(table.status, table.createdAt, table.id)
+      .where(isLive),
+    index('records_by_artist')
+      .on(
+        table.status,
+        table.artistSortKey,
+        table.year,
+        table.titleSortKey,
+        table.id,
+      )
+      .where(isLive),
+    index('records_by_title')
+      .on(table.status, table.titleSortKey, table.artistSortKey, table.id)
+      .where(isLive),
+    index('records_by_year')
+      .on(table.status, sql`year desc`, table.artistSortKey, table.id)
+      .where(isLive),
+    index('records_search').on(table.status, table.deletedAt, table.searchText),
   ],
 );
 
