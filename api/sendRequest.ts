@@ -1,0 +1,72 @@
+import {ApiError} from './apiError';
+import type {components} from './schema';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+/** openapi-fetch copies a call's unknown options onto its request. */
+type ApiRequest = Request & {timeoutMs?: number};
+
+function parseErrorBody(text: string): Partial<components['schemas']['Error']> {
+  try {
+    return JSON.parse(text) ?? {};
+  } catch {
+    // A proxy in front of the server replies in HTML.
+    return {};
+  }
+}
+
+function createResponseError(response: Response, text: string): ApiError {
+  const {code, message} = parseErrorBody(text);
+  const retryAfterSeconds = Number(response.headers.get('retry-after'));
+  return new ApiError(
+    code ?? 'invalidResponse',
+    message ?? `status must be 2xx, received ${response.status}`,
+    {
+      status: response.status,
+      retryAfterMs:
+        retryAfterSeconds > 0 ? retryAfterSeconds * 1000 : undefined,
+    },
+  );
+}
+
+/** Reads the whole body, so that the timeout also covers a stalled download. */
+async function fetchWithTimeout(send: typeof fetch, request: ApiRequest) {
+  const {timeoutMs = DEFAULT_TIMEOUT_MS, signal: callerSignal} = request;
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, timeoutMs);
+  callerSignal.addEventListener('abort', abort);
+  if (callerSignal.aborted) {
+    abort();
+  }
+  try {
+    const response = await send(request, {signal: controller.signal});
+    return {response, text: await response.text()};
+  } catch (error) {
+    if (callerSignal.aborted) {
+      throw new ApiError('aborted', 'request was aborted by its caller');
+    }
+    if (controller.signal.aborted) {
+      throw new ApiError('timeout', `request exceeded timeoutMs ${timeoutMs}`);
+    }
+    throw new ApiError('network', `request failed: ${error}`);
+  } finally {
+    clearTimeout(timer);
+    callerSignal.removeEventListener('abort', abort);
+  }
+}
+
+/** Resolves to a 2xx response; every failure rejects with `ApiError`. */
+export async function sendRequest(
+  send: typeof fetch,
+  request: ApiRequest,
+): Promise<Response> {
+  const {response, text} = await fetchWithTimeout(send, request);
+  if (!response.ok) {
+    throw createResponseError(response, text);
+  }
+  return new Response(text === '' ? null : text, {
+    status: response.status,
+    headers: response.headers,
+  });
+}

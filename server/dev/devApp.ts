@@ -1,0 +1,32 @@
+import cors from '@fastify/cors';
+import type {FastifyInstance} from 'fastify';
+import {buildApp} from '../src/app';
+import {createDatabase} from '../src/database/database';
+
+const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+interface DevAppOptions {
+  databaseUrl: string;
+  /** The origin at which browsers and phones reach this server. */
+  publicUrl: string;
+}
+
+/** The app with a fake for every external service, and routes under /dev. */
+export async function buildDevApp({
+  databaseUrl,
+}: DevAppOptions): Promise<FastifyInstance> {
+  const database = createDatabase(databaseUrl);
+  const app = await buildApp({
+    database,
+    secretKey: 'development-secret-key-that-protects-nothing',
+    log: {level: 'warn'},
+    // Browser tests and benchmarks all come from one address.
+    rateLimitMultiplier: 1000,
+  });
+  app.register(cors, {
+    origin: PREVIEW_ORIGIN_PATTERN,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+  });
+  return app;
+}
