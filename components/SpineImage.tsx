@@ -1,13 +1,14 @@
 import {useState} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {useIntl} from 'react-intl';
 import {Image, View} from 'react-native';
 import {createStylesHook} from '../helpers/theme';
+import {defineScopedMessages} from '../i18n/messages';
 import {useServices} from '../services/services';
 import {AppText} from './AppText';
 
-const messages = defineMessages({
-  photo: {id: 'spineImage.photo', defaultMessage: 'Photo of the spine'},
-  missing: {id: 'spineImage.missing', defaultMessage: 'Photo not available'},
+const messages = defineScopedMessages('spineImage', {
+  photo: 'Photo of the spine',
+  missing: 'Photo not available',
 });
 
 /** A spine photo as a horizontal strip that fills the parent's width. */
