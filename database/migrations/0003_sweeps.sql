@@ -5,6 +5,7 @@ CREATE TABLE `spine_captures` (
 	`photo_path` text NOT NULL,
 	`ocr_text` text NOT NULL,
 	`candidates` text NOT NULL,
+	`is_identified` integer DEFAULT false NOT NULL,
 	`resolution` text NOT NULL,
 	`selection` text,
 	`is_user_selection` integer DEFAULT false NOT NULL,

@@ -27,8 +27,9 @@ export const spineCaptures = sqliteTable(
     sequenceNumber: integer().notNull(),
     photoPath: text().notNull(),
     ocrText: text().notNull(),
-    /** Best first. */
+    /** Best first. Empty until `isIdentified`. */
     candidates: text({mode: 'json'}).$type<SpineCandidate[]>().notNull(),
+    isIdentified: integer({mode: 'boolean'}).notNull().default(false),
     resolution: text({enum: ['matched', 'unsure', 'skipped']}).notNull(),
     /** The best candidate of a match, or the user's choice. Kept when skipped. */
     selection: text({mode: 'json'}).$type<SpineCandidate>(),

@@ -24,7 +24,6 @@ export interface ScannedSpine {
   outline: Quadrilateral;
   /** The combined text of all frames in each direction, most likely first. */
   readings: SpineReading[];
-  hasTextChanged: boolean;
 }
 
 export interface FrameScan {
@@ -109,15 +108,12 @@ export class SpineScanner {
       update.tracked.map(({observation}) => observation.spine),
     );
     return {
-      spines: update.tracked.map(
-        ({observation, track, hasTextChanged}, index) => ({
-          trackId: track.id,
-          spine: observation.spine,
-          outline: outlines[index],
-          readings: getReadings(track),
-          hasTextChanged,
-        }),
-      ),
+      spines: update.tracked.map(({observation, track}, index) => ({
+        trackId: track.id,
+        spine: observation.spine,
+        outline: outlines[index],
+        readings: getReadings(track),
+      })),
       removedTrackIds: update.removedTrackIds,
       isTooFast: shift === null || Math.abs(shift) > MAX_SHIFT,
       velocity: (shift ?? 0) / elapsedSeconds,

@@ -18,7 +18,6 @@ import {TrackIndex} from './trackIndex';
 export interface TrackedObservation<Item extends Observation> {
   observation: Item;
   track: Track;
-  hasTextChanged: boolean;
 }
 
 export interface TrackerUpdate<Item extends Observation> {
@@ -89,6 +88,7 @@ export class SpineTracker {
   private findAcceptedAlignments(
     observations: readonly Observation[],
   ): Alignment[] {
+    // The index still holds removed tracks, whose segment is empty.
     return findAlignments(observations, this.index).filter(
       alignment =>
         alignment.segment.tracks.length > 0 &&
@@ -144,11 +144,10 @@ export class SpineTracker {
         }
         assignedTracks.add(track);
       }
-      const hasTextChanged = updateTrack(track, observation);
-      if (hasTextChanged) {
+      if (updateTrack(track, observation)) {
         this.index.add(track);
       }
-      return {observation, track, hasTextChanged};
+      return {observation, track};
     });
   }
 
