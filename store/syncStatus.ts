@@ -11,9 +11,15 @@ interface SyncStatusState {
   phase: SyncPhase;
   /** The end of the last complete sync of the signed-in account, since launch. */
   lastSyncedAt: number | null;
+  /** The sync task runs whenever this changes. */
+  requestCount: number;
 }
 
-const initialState: SyncStatusState = {phase: 'idle', lastSyncedAt: null};
+const initialState: SyncStatusState = {
+  phase: 'idle',
+  lastSyncedAt: null,
+  requestCount: 0,
+};
 
 export const syncStatusSlice = createSlice({
   name: 'syncStatus',
@@ -22,20 +28,23 @@ export const syncStatusSlice = createSlice({
     setSyncPhase(state, {payload}: PayloadAction<SyncPhase>) {
       state.phase = payload;
     },
-    completeSync: (_state, {payload}: PayloadAction<number>) => ({
-      phase: 'idle' as const,
-      lastSyncedAt: payload,
-    }),
+    completeSync(state, {payload}: PayloadAction<number>) {
+      state.phase = 'idle';
+      state.lastSyncedAt = payload;
+    },
     resetSyncStatus: () => initialState,
-    /** Asks the sync task to run now. */
-    requestSync: state => state,
+    requestSync(state) {
+      state.requestCount++;
+    },
   },
   selectors: {
     selectSyncPhase: state => state.phase,
     selectLastSyncedAt: state => state.lastSyncedAt,
+    selectSyncRequestCount: state => state.requestCount,
   },
 });
 
 export const {setSyncPhase, completeSync, resetSyncStatus, requestSync} =
   syncStatusSlice.actions;
-export const {selectSyncPhase, selectLastSyncedAt} = syncStatusSlice.selectors;
+export const {selectSyncPhase, selectLastSyncedAt, selectSyncRequestCount} =
+  syncStatusSlice.selectors;

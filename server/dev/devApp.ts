@@ -2,6 +2,9 @@ import cors from '@fastify/cors';
 import type {FastifyInstance} from 'fastify';
 import {buildApp} from '../src/app';
 import {createDatabase} from '../src/database/database';
+import {createFakeAuth} from './auth/fakeAuth';
+import {devAuthRoutes} from './auth/routes';
+import {fakeReceiptVerifiers} from './entitlements/fakeReceipts';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -16,17 +19,21 @@ export async function buildDevApp({
   databaseUrl,
 }: DevAppOptions): Promise<FastifyInstance> {
   const database = createDatabase(databaseUrl);
+  const auth = await createFakeAuth();
   const app = await buildApp({
     database,
     secretKey: 'development-secret-key-that-protects-nothing',
     log: {level: 'warn'},
     // Browser tests and benchmarks all come from one address.
     rateLimitMultiplier: 1000,
+    auth,
+    receiptVerifiers: fakeReceiptVerifiers,
   });
   app.register(cors, {
     origin: PREVIEW_ORIGIN_PATTERN,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['retry-after'],
   });
+  app.register(devAuthRoutes, auth);
   return app;
 }

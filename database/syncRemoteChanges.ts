@@ -1,0 +1,106 @@
+import {and, eq, getTableColumns, inArray, sql} from 'drizzle-orm';
+import {toSnakeCase} from 'drizzle-orm/casing';
+import type {SQLiteTable} from 'drizzle-orm/sqlite-core';
+import type {Queries} from './database';
+import {getDerivedColumns} from './records';
+import {syncQueue} from './schema/syncQueue';
+import {
+  pickSyncedFields,
+  SYNCED_TABLE_NAMES,
+  SYNCED_TABLES,
+  type Change,
+  type SyncedTableName,
+} from './syncedTables';
+import {matchQueueEntry} from './syncQueue';
+
+// 200 rows of 30 columns stay well below SQLite's 32,766 parameters.
+const UPSERT_BATCH_SIZE = 200;
+
+const getId = (change: Change) => change.id;
+
+/** On a tie, a queued row is kept: the server decides when it is pushed. */
+async function getWinningChanges(
+  transaction: Queries,
+  tableName: SyncedTableName,
+  changes: readonly Change[],
+): Promise<Change[]> {
+  const table = SYNCED_TABLES[tableName];
+  const localRows = await transaction
+    .select({id: table.id, updatedAt: table.updatedAt})
+    .from(table)
+    .innerJoin(syncQueue, matchQueueEntry(tableName))
+    .where(inArray(table.id, changes.map(getId)));
+  const queuedUpdatedAtById = new Map(
+    localRows.map(row => [row.id, row.updatedAt]),
+  );
+  return changes.filter(
+    change => change.updatedAt > (queuedUpdatedAtById.get(change.id) ?? -1),
+  );
+}
+
+function createRow(change: Change): Record<string, unknown> {
+  return {
+    id: change.id,
+    updatedAt: change.updatedAt,
+    deletedAt: null,
+    ...pickSyncedFields(change.table, change.fields!),
+    ...(change.table === 'records' && getDerivedColumns(change.fields!)),
+  };
+}
+
+/** Columns that `rows` lack, such as the spine photo's path, are left alone. */
+async function upsertRows(
+  transaction: Queries,
+  table: SQLiteTable,
+  rows: Record<string, unknown>[],
+): Promise<void> {
+  const columns = getTableColumns(table);
+  for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
+    const set = Object.fromEntries(
+      Object.keys(rows[0])
+        .filter(name => name !== 'id')
+        .map(name => [
+          name,
+          sql`excluded.${sql.identifier(toSnakeCase(columns[name].name))}`,
+        ]),
+    );
+    await transaction
+      .insert(table)
+      .values(rows.slice(start, start + UPSERT_BATCH_SIZE))
+      .onConflictDoUpdate({target: columns.id, set});
+  }
+}
+
+/** Writes the server's state of each row, unless a later edit is queued. */
+export async function applyRemoteChanges(
+  transaction: Queries,
+  changes: readonly Change[],
+): Promise<void> {
+  for (const tableName of SYNCED_TABLE_NAMES) {
+    const tableChanges = changes.filter(change => change.table === tableName);
+    if (tableChanges.length === 0) {
+      continue;
+    }
+    const table = SYNCED_TABLES[tableName];
+    const winners = await getWinningChanges(
+      transaction,
+      tableName,
+      tableChanges,
+    );
+    const deletions = winners.filter(change => change.fields === null);
+    const upserts = winners.filter(change => change.fields !== null);
+    await transaction
+      .delete(table)
+      .where(inArray(table.id, deletions.map(getId)));
+    await upsertRows(transaction, table, upserts.map(createRow));
+    // The triggers have just queued these rows, which the server already has.
+    await transaction
+      .delete(syncQueue)
+      .where(
+        and(
+          eq(syncQueue.tableName, tableName),
+          inArray(syncQueue.rowId, upserts.map(getId)),
+        ),
+      );
+  }
+}
