@@ -34,6 +34,11 @@ export interface FrameView {
   rotation?: Rotation;
 }
 
+export interface PhotoView extends FrameView {
+  /** After `rotation`: turns `degrees` more about the centre, then keeps the central `size`. */
+  deskew?: {degrees: number; size: Size};
+}
+
 /** An upright still image: a camera frame, a photo or downloaded art. */
 export interface Frame extends Size {
   /** Returns `region` scaled to exactly `size`. */
@@ -41,5 +46,5 @@ export interface Frame extends Size {
   /** Returns the lines in `view`, with corners in the frame's own pixels. */
   recognizeText(view?: FrameView): Promise<TextLine[]>;
   /** Returns `view` as a JPEG without metadata, at most `maxSide` pixels a side. */
-  encodeJpeg(maxSide: number, view?: FrameView): Promise<Uint8Array>;
+  encodeJpeg(maxSide: number, view?: PhotoView): Promise<Uint8Array>;
 }

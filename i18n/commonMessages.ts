@@ -1,0 +1,27 @@
+import {defineScopedMessages} from './messages';
+
+export const commonMessages = defineScopedMessages('common', {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  done: 'Done',
+  undo: 'Undo',
+  delete: 'Delete',
+  retry: 'Try again',
+  loading: 'Loading',
+  settings: 'Settings',
+  clearSearch: 'Clear search',
+  needsConnection: 'Needs a connection',
+  loadFailedTitle: 'That didn’t load',
+  loadFailedBody: 'Your records are safe. Try again in a moment.',
+  actionFailed: 'That didn’t work. Nothing was changed, so try again.',
+  discardTitle: 'Discard your changes?',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  owned: 'Owned',
+  wanted: 'Wanted',
+  new: 'New',
+  unknown: 'Not sure',
+  pressingNotChecked: 'Pressing not checked',
+});
