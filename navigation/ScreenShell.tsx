@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {DialogsProvider} from '../components/dialogs/DialogsProvider';
+import {ErrorBoundary} from '../components/ErrorBoundary';
+import {ToastHost} from '../components/ToastHost';
+import {ThemeContext, themes} from '../helpers/theme';
+import {ScreenContext, type ScreenState} from '../services/navigator';
+import {useAppTheme} from './useAppTheme';
+
+interface ScreenShellProps {
+  screenState: ScreenState;
+  isAlwaysDark?: boolean;
+  children: ReactNode;
+}
+
+/** What each screen has of its own: theme, navigator, dialogs and error boundary. */
+export function ScreenShell({
+  screenState,
+  isAlwaysDark,
+  children,
+}: ScreenShellProps) {
+  const appTheme = useAppTheme();
+  return (
+    <ThemeContext value={isAlwaysDark ? themes.dark : appTheme}>
+      <ScreenContext value={screenState}>
+        <ErrorBoundary>
+          <DialogsProvider>{children}</DialogsProvider>
+        </ErrorBoundary>
+        {screenState.isFocused && <ToastHost />}
+      </ScreenContext>
+    </ThemeContext>
+  );
+}
