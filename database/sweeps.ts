@@ -38,6 +38,20 @@ export async function updateCapture(
     .where(eq(spineCaptures.id, id));
 }
 
+/** Does nothing if the user has meanwhile resolved or skipped the capture. */
+export async function setFirstMatch(
+  transaction: Queries,
+  id: string,
+  match: CaptureChanges,
+): Promise<void> {
+  await transaction
+    .update(spineCaptures)
+    .set(match)
+    .where(
+      and(eq(spineCaptures.id, id), eq(spineCaptures.resolution, 'unsure')),
+    );
+}
+
 export async function removeCapture(
   transaction: Queries,
   id: string,

@@ -65,10 +65,6 @@ export class CaptureRecorder {
 
   constructor(private readonly storage: SweepStorage) {}
 
-  get captureCount(): number {
-    return this.capturesByTrackId.size;
-  }
-
   get hasQueuedCaptures(): boolean {
     return this.queuedTrackIds.size > 0;
   }

@@ -7,6 +7,7 @@ import {
   attachSpinePhoto,
   endSweep,
   getCaptures,
+  setFirstMatch,
   updateCapture,
 } from '../database/sweeps';
 import {identifyText} from '../identification/identifyText';
@@ -33,7 +34,7 @@ export async function identifyRemainingCaptures(
       text: ocrText,
     });
     await sources.database.write(transaction =>
-      updateCapture(transaction, id, toCaptureMatch(identification)),
+      setFirstMatch(transaction, id, toCaptureMatch(identification)),
     );
   }
 }
@@ -48,13 +49,17 @@ export function selectCandidate(
     await updateCapture(transaction, capture.id, {
       selection: {...candidate, score: 1},
       resolution: 'matched',
+      isIdentified: true,
       isUserSelection: true,
       isAnotherCopy: false,
     });
-    await saveCorrection(transaction, capture.ocrText, {
-      releaseId: candidate.release.releaseId,
-      recordId: candidate.recordId,
-    });
+    const {releaseId} = candidate.release;
+    if (releaseId !== null) {
+      await saveCorrection(transaction, capture.ocrText, {
+        releaseId,
+        recordId: null,
+      });
+    }
   });
 }
 
@@ -119,6 +124,30 @@ async function attachMissingPhotos(
   }
 }
 
+/** A choice without a release id can be named only once its record exists. */
+async function saveRecordCorrections(
+  transaction: Queries,
+  sweepId: string,
+): Promise<void> {
+  for (const {capture, section, ownedCopies} of await getReviewItems(
+    transaction,
+    sweepId,
+  )) {
+    const record = ownedCopies.at(0);
+    if (
+      record &&
+      section !== 'skipped' &&
+      capture.isUserSelection &&
+      capture.selection?.release.releaseId === null
+    ) {
+      await saveCorrection(transaction, capture.ocrText, {
+        releaseId: null,
+        recordId: record.id,
+      });
+    }
+  }
+}
+
 /** The sweep has already ended, and the next launch retries, so this only logs. */
 function removePhotosOfEndedSweep({
   database,
@@ -147,6 +176,7 @@ export async function confirmSweep(
       : []) {
       await deleteRecord(transaction, entry.id);
     }
+    await saveRecordCorrections(transaction, sweepId);
     await endSweep(transaction, sweepId);
     return addedRecords.length;
   });

@@ -102,3 +102,10 @@ export function getFoundWantlistEntries(
     .flatMap(item => item.wantlistEntries);
   return [...new Map(entries.map(entry => [entry.id, entry])).values()];
 }
+
+export function countItems(
+  items: readonly ReviewItem[],
+  section: ReviewSection,
+): number {
+  return items.filter(item => item.section === section).length;
+}

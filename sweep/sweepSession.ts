@@ -6,6 +6,7 @@ import {
   type SpineStatus,
   type SweepStorage,
 } from './captureRecorder';
+import {discardSweep} from './reviewActions';
 
 export type SweepFailure = 'diskFull' | 'unexpected';
 
@@ -63,7 +64,7 @@ export class SweepSession {
   private isStopped = false;
 
   constructor(
-    storage: SweepStorage,
+    private readonly storage: SweepStorage,
     private readonly onProgress: (progress: SweepProgress) => void,
   ) {
     this.recorder = new CaptureRecorder(storage);
@@ -95,11 +96,15 @@ export class SweepSession {
     await this.activeQueue;
   }
 
-  /** Ignores further frames, and resolves to the number of captures when idle. */
-  async stop(): Promise<number> {
+  /** Ignores further frames, and resolves when idle. */
+  stop(): Promise<void> {
     this.isStopped = true;
-    await this.waitUntilIdle();
-    return this.recorder.captureCount;
+    return this.waitUntilIdle();
+  }
+
+  async discard(): Promise<void> {
+    await this.stop();
+    await discardSweep(this.storage, this.sweepId);
   }
 
   private async captureSpines(frame: Frame, timeMs: number): Promise<void> {
