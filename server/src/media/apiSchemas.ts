@@ -1,0 +1,56 @@
+import {Type, type TSchema} from 'typebox';
+
+const MAX_BATCH_SIZE = 50;
+
+export function createNullable<Schema extends TSchema>(schema: Schema) {
+  return Type.Union([schema, Type.Null()]);
+}
+
+export const NullableText = createNullable(Type.String());
+export const NullableInteger = createNullable(Type.Integer());
+
+const ReleaseId = Type.Integer({minimum: 1, maximum: 2 ** 31 - 1});
+
+export const ReleaseParameters = Type.Object({releaseId: ReleaseId});
+
+const trackProperties = {
+  position: NullableText,
+  title: Type.String(),
+  duration: NullableText,
+};
+
+const ProviderStatus = Type.Enum(['found', 'notFound', 'unavailable']);
+
+export const MediaReply = Type.Object({
+  discogsStatus: ProviderStatus,
+  artUrl: NullableText,
+  tracklist: Type.Array(
+    Type.Object({
+      ...trackProperties,
+      isHeading: Type.Boolean(),
+      subTracks: Type.Array(Type.Object(trackProperties)),
+    }),
+  ),
+  previewStatus: ProviderStatus,
+  preview: createNullable(
+    Type.Object({
+      previewUrl: Type.String(),
+      trackTitle: Type.String(),
+      appleMusicUrl: Type.String(),
+    }),
+  ),
+});
+
+export const releaseIdsProperty = Type.Array(ReleaseId, {
+  minItems: 1,
+  maxItems: MAX_BATCH_SIZE,
+});
+
+export function createBatchReply<Result extends TSchema>(result: Result) {
+  return Type.Object({
+    results: Type.Array(result),
+    retryAfterMs: Type.Integer({
+      description: 'When to ask again for the ids that `results` lacks',
+    }),
+  });
+}
