@@ -1,0 +1,141 @@
+import {MATCH_SCORE} from './align';
+import type {Explanation, FieldReading} from './explainText';
+import {
+  getNameFieldFeatures,
+  getPresenceFeatures,
+  scaleCount,
+} from './fieldFeatures';
+import {isVarious} from './fieldMatcher';
+import type {PreparedText} from './preparedText';
+
+const MIN_CONVINCING_SCORE = 5 * MATCH_SCORE;
+
+/** Marks the text that is, in full, one of the `readings`. */
+function getRecognizedMask(text: PreparedText, readings: FieldReading[]) {
+  const mask = new Uint8Array(text.text.length);
+  for (const {field, alignments} of readings) {
+    const [best] = alignments;
+    if (
+      best?.score >= MIN_CONVINCING_SCORE &&
+      best.matchCount >= 0.8 * (field.core.end - field.core.start)
+    ) {
+      mask.fill(1, best.textRange.start, best.textRange.end);
+    }
+  }
+  return mask;
+}
+
+/** What is known of the text whichever name is being scored. */
+function describeText(text: PreparedText, explanations: Explanation[]) {
+  const numberMask = new Uint8Array(text.text.length);
+  for (const word of text.words) {
+    const digitCount = word.text.replace(/\D/g, '').length;
+    if (digitCount >= Math.min(3, word.text.length / 2)) {
+      numberMask.fill(1, word.start, word.end);
+    }
+  }
+  const getMask = (fieldName: 'artist' | 'title' | 'catalogNo' | 'label') =>
+    getRecognizedMask(
+      text,
+      explanations.map(explanation => explanation[fieldName]),
+    );
+  return {
+    numberMask,
+    artistMask: getMask('artist'),
+    titleMask: getMask('title'),
+    catalogNoMask: getMask('catalogNo'),
+    labelMask: getMask('label'),
+  };
+}
+
+/** Measures the text that a name leaves unexplained, and who explains it. */
+function getUnexplainedFeatures(
+  text: PreparedText,
+  masks: ReturnType<typeof describeText>,
+  explainedMask: Uint8Array,
+): number[] {
+  const counts = {
+    letter: 0,
+    number: 0,
+    large: 0,
+    rivalArtist: 0,
+    rivalTitle: 0,
+    rivalCatalogNo: 0,
+    rivalLabel: 0,
+  };
+  let runLength = 0;
+  let longestRunLength = 0;
+  for (let index = 0; index < explainedMask.length; index++) {
+    if (explainedMask[index] || text.fillerMask[index]) {
+      runLength = 0;
+      continue;
+    }
+    const weight = text.weights[index];
+    if (masks.numberMask[index]) {
+      counts.number += weight;
+      runLength = 0;
+    } else {
+      counts.letter += weight;
+      runLength = (text.segmentStarts[index] ? 0 : runLength) + weight;
+      longestRunLength = Math.max(longestRunLength, runLength);
+    }
+    counts.large += Math.max(0, weight - 1.2);
+    counts.rivalArtist += weight * masks.artistMask[index];
+    counts.rivalTitle += weight * masks.titleMask[index];
+    counts.rivalCatalogNo += masks.catalogNoMask[index];
+    counts.rivalLabel += weight * masks.labelMask[index];
+  }
+  return [
+    ...Object.values(counts).map(scaleCount),
+    scaleCount(longestRunLength),
+    (counts.letter + counts.number) / text.text.length,
+  ];
+}
+
+/** Counts the characters between the artist and the title in the text. */
+function getGapLength({artist, title}: Explanation): number {
+  const gaps = artist.alignments.flatMap(({textRange: first}) =>
+    title.alignments.map(({textRange: second}) =>
+      Math.max(first.start - second.end, second.start - first.end),
+    ),
+  );
+  return gaps.length === 0 ? 0 : Math.min(...gaps);
+}
+
+/**
+ * Returns the model's input for each explanation. After changing a feature,
+ * refit the weights with `npm run text-model:fit`.
+ */
+export function getFeatures(
+  text: PreparedText,
+  explanations: Explanation[],
+): number[][] {
+  const masks = describeText(text, explanations);
+  return explanations.map(explanation => {
+    const {name, artist, title, catalogNo, label, explainedMask} = explanation;
+    return [
+      ...getPresenceFeatures(text, artist),
+      ...getPresenceFeatures(text, title),
+      ...getPresenceFeatures(text, catalogNo),
+      ...getPresenceFeatures(text, label),
+      ...getNameFieldFeatures(text, artist, explainedMask),
+      ...getNameFieldFeatures(text, title, explainedMask),
+      ...getUnexplainedFeatures(text, masks, explainedMask),
+      scaleCount(getGapLength(explanation)),
+      scaleCount(text.text.length),
+      scaleCount(Math.max(0, name.releaseCount - 1)),
+      Number(name.catalogNos.length > 0),
+      Number(isVarious(name)),
+      Number(isSelfTitled(explanation)),
+      Number(title.field.text === 'untitled'),
+      Number(text.kind === 'sleeve'),
+    ];
+  });
+}
+
+function isSelfTitled({artist, title}: Explanation): boolean {
+  const [artistCore, titleCore] = [artist, title].map(({field}) =>
+    field.text.slice(field.core.start, field.core.end),
+  );
+  return artistCore === titleCore;
+}

@@ -1,0 +1,145 @@
+import type {Catalog} from '../catalog/catalog';
+import {selectReleases} from '../catalog/releaseQueries';
+import {MATCH_THRESHOLD, MAX_CANDIDATE_COUNT, type MatchStatus} from '../match';
+import {findCatalogNoReleaseIds} from './catalogNos';
+import type {Explanation} from './explainText';
+import {getFeatures} from './features';
+import {getFullRange} from './field';
+import {getNetworkName, getProbabilities} from './model';
+import {getMean, prepareText, type PreparedText} from './preparedText';
+import {
+  mergeNames,
+  retrieveCatalogNames,
+  retrievePersonalNames,
+  type Name,
+} from './retrieveNames';
+import {explainShortlist} from './shortlist';
+import type {
+  MatchTextOptions,
+  NameCandidate,
+  PersonalNameSource,
+  TextMatch,
+  TextQuery,
+} from './types';
+import networks from './weights.json';
+
+export type * from './types';
+
+const MAX_LIMIT = 20;
+/** Below this, a candidate is not worth a question. */
+const MIN_OFFERED_SCORE = 0.05;
+/** A name that explains this share of typed text is a search result. */
+const MIN_TYPED_COVERAGE = 0.8;
+
+/** Names of one album, such as its original and its translated title. */
+interface NameGroup {
+  names: Name[];
+  score: number;
+  isOffered: boolean;
+}
+
+/** Ranks the names, adding each to a better one that has all its albums. */
+function rankNames(text: PreparedText, explanations: Explanation[]) {
+  const scores = getProbabilities(
+    networks[getNetworkName(text.kind)],
+    getFeatures(text, explanations),
+  );
+  const scoredNames = explanations
+    .map((explanation, index) => ({...explanation, score: scores[index]}))
+    .sort((first, second) => second.score - first.score);
+  const groups: NameGroup[] = [];
+  for (const {name, score, explainedMask} of scoredNames) {
+    const group = groups.find(
+      ({names: [leader]}) =>
+        name.albumIds.length > 0 &&
+        name.albumIds.every(id => leader.albumIds.includes(id)),
+    );
+    if (group === undefined) {
+      const isSearchResult =
+        text.kind === 'typed' &&
+        getMean(explainedMask, getFullRange(text)) >= MIN_TYPED_COVERAGE;
+      groups.push({
+        names: [name],
+        score,
+        isOffered: isSearchResult || score >= MIN_OFFERED_SCORE,
+      });
+    } else {
+      group.names.push(name);
+      group.score += score;
+    }
+  }
+  return groups.sort((first, second) => second.score - first.score);
+}
+
+async function loadCandidates(
+  catalog: Catalog,
+  personalNames: PersonalNameSource | undefined,
+  text: PreparedText,
+  groups: NameGroup[],
+): Promise<NameCandidate[]> {
+  const allNames = groups.flatMap(group => group.names);
+  const [allReleases, records = []] = await Promise.all([
+    selectReleases(
+      catalog.connection,
+      'name_id in (select value from json_each(?))',
+      [JSON.stringify(allNames.map(name => name.nameId))],
+    ),
+    personalNames?.findRecordsByName(allNames.map(name => name.key)),
+  ]);
+  return groups.map(({names, score}) => {
+    const releases = names.flatMap(name =>
+      allReleases.filter(({nameId}) => nameId === name.nameId),
+    );
+    return {
+      score: Math.min(1, score),
+      releases: releases.map(({release}) => release),
+      catalogNoReleaseIds: findCatalogNoReleaseIds(text, releases),
+      recordIds: records
+        .filter(record => names.some(name => name.key === record.nameKey))
+        .map(record => record.recordId),
+    };
+  });
+}
+
+function getStatus([best]: NameGroup[]): MatchStatus {
+  if (best === undefined) {
+    return 'unknown';
+  }
+  return best.score >= MATCH_THRESHOLD ? 'matched' : 'unsure';
+}
+
+/** Finds the names, in the catalog and the user's records, that `query` reads. */
+export async function matchText(
+  catalog: Catalog,
+  query: TextQuery,
+  {personalNames, limit = MAX_CANDIDATE_COUNT}: MatchTextOptions = {},
+): Promise<TextMatch> {
+  if (!(limit >= 1 && limit <= MAX_LIMIT)) {
+    throw new Error(
+      `limit must be between 1 and ${MAX_LIMIT}, received ${limit}`,
+    );
+  }
+  const text = prepareText(query);
+  if (text.text === '') {
+    return {status: 'unknown', candidates: []};
+  }
+  const names = await Promise.all([
+    retrieveCatalogNames(catalog.connection, text),
+    personalNames ? retrievePersonalNames(personalNames, text) : [],
+  ]);
+  const groups = rankNames(
+    text,
+    await explainShortlist(catalog.connection, text, mergeNames(names.flat())),
+  );
+  const offeredGroups = groups.filter(group => group.isOffered);
+  const listedGroups = offeredGroups.length > 0 ? offeredGroups : groups;
+  return {
+    status: getStatus(offeredGroups),
+    candidates: await loadCandidates(
+      catalog,
+      personalNames,
+      text,
+      listedGroups.slice(0, limit),
+    ),
+  };
+}

@@ -1,0 +1,27 @@
+import {normalizeText} from './normalize';
+
+const LOOK_ALIKES: Record<string, string> = {
+  0: 'o',
+  1: 'l',
+  i: 'l',
+  5: 's',
+  8: 'b',
+};
+
+/** Gives characters that OCR often confuses one spelling. */
+export function foldLookAlikes(text: string): string {
+  return text.replace(/[01i58]/g, character => LOOK_ALIKES[character]);
+}
+
+/** Returns the normalized words, without `and`, which print often omits. */
+export function getSearchWords(text: string): string[] {
+  const words = normalizeText(text).split(' ');
+  return words.filter(
+    word => word !== '' && (word !== 'and' || words.length === 1),
+  );
+}
+
+/** Splits a field that holds two scripts: `Этажи = Etazhi`. */
+export function splitScripts(field: string): string[] {
+  return field.split(' = ');
+}
