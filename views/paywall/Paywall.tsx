@@ -1,0 +1,172 @@
+import {useEffect, useRef} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Disc} from '../../components/cover/Disc';
+import {Header} from '../../components/Header';
+import type {IconName} from '../../components/Icon';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {useToast} from '../../components/useToast';
+import {commonMessages} from '../../i18n/commonMessages';
+import {useNavigator, useScreenState} from '../../services/navigator';
+import type {PremiumFeature, RouteProps} from '../../services/routes';
+import {useServices} from '../../services/services';
+import {selectIsPremium} from '../../store/entitlement';
+import {useRuntime} from '../../store/runtime';
+import {useAppSelector} from '../../store/store';
+import {recordUsageEvent} from '../../sync/usage';
+import {FeatureList} from './FeatureList';
+import {messages} from './messages';
+import {PlanPicker} from './PlanPicker';
+import {STORE_URLS} from './storeUrls';
+import {usePurchase, type PurchaseNotice} from './usePurchase';
+
+/** Below this window height, the disc would push the plans out of view. */
+const MIN_HEIGHT_FOR_DISC = 760;
+
+const NOTICE_PROPS: Record<
+  PurchaseNotice,
+  {icon: IconName; isError?: boolean}
+> = {
+  pending: {icon: 'clock-circle'},
+  cancelled: {icon: 'info-circle'},
+  nothingToRestore: {icon: 'info-circle'},
+  failed: {icon: 'warning', isError: true},
+  restoreFailed: {icon: 'warning', isError: true},
+};
+
+function LegalLinks() {
+  const {formatMessage} = useIntl();
+  const navigator = useNavigator();
+  const {config, links} = useServices();
+  const {runAction} = useToast();
+  return (
+    <View style={styles.links}>
+      <Button
+        isCompact
+        variant="text"
+        label={formatMessage(messages.terms)}
+        onPress={() =>
+          runAction(() => links.openUrl(STORE_URLS[config.platform].terms))
+        }
+      />
+      <Button
+        isCompact
+        variant="text"
+        label={formatMessage(messages.privacy)}
+        onPress={() => navigator.open('Privacy', {})}
+      />
+    </View>
+  );
+}
+
+function OfferScreen({feature}: {feature?: PremiumFeature}) {
+  const {formatMessage} = useIntl();
+  const runtime = useRuntime();
+  const {height} = useWindowDimensions();
+  const {activity, notice, purchasePlan, restorePlan} = usePurchase();
+  useEffect(() => {
+    void recordUsageEvent(runtime, 'paywallOpened');
+  }, [runtime]);
+
+  const restoreButton = (
+    <Button
+      isCompact
+      variant="text"
+      label={formatMessage(messages.restore)}
+      isBusy={activity === 'restoring'}
+      isDisabled={activity !== null}
+      onPress={restorePlan}
+    />
+  );
+  return (
+    <Screen
+      isScrollable
+      header={<Header kind="close" actions={restoreButton} />}>
+      <View style={styles.hero}>
+        {height >= MIN_HEIGHT_FOR_DISC && (
+          <Disc
+            size={notice === null ? 116 : 64}
+            labelColor="wanted"
+            isSpinning={activity !== null}
+          />
+        )}
+        <AppText variant="title" role="heading" align="center">
+          {formatMessage(messages.title)}
+        </AppText>
+      </View>
+      <FeatureList firstFeature={feature} />
+      <PlanPicker
+        notice={
+          notice && (
+            <Notice
+              {...NOTICE_PROPS[notice]}
+              message={formatMessage(messages[notice])}
+            />
+          )
+        }
+        isPurchasing={activity === 'purchasing'}
+        isDisabled={activity !== null}
+        onPurchase={purchasePlan}
+      />
+      <LegalLinks />
+    </Screen>
+  );
+}
+
+function SuccessScreen({feature, onPurchased}: RouteProps['Paywall']) {
+  const {formatMessage} = useIntl();
+  const {navigator, isFocused} = useScreenState();
+  const {showToast} = useToast();
+  const hasContinued = useRef(false);
+
+  useEffect(() => {
+    if (onPurchased !== undefined && isFocused && !hasContinued.current) {
+      hasContinued.current = true;
+      showToast(formatMessage(messages.successTitle));
+      void navigator.close().then(onPurchased);
+    }
+  }, [formatMessage, isFocused, navigator, onPurchased, showToast]);
+
+  return (
+    <Screen
+      isScrollable
+      header={<Header kind="close" />}
+      footer={
+        <Button
+          label={formatMessage(commonMessages.done)}
+          onPress={() => navigator.close()}
+        />
+      }>
+      <View style={styles.success}>
+        <View style={styles.hero}>
+          <Disc isSpinning size={168} labelColor="wanted" />
+          <AppText variant="title" role="heading" align="center">
+            {formatMessage(messages.successTitle)}
+          </AppText>
+          <AppText color="textMuted" align="center">
+            {formatMessage(messages.successBody)}
+          </AppText>
+        </View>
+        <FeatureList firstFeature={feature} />
+      </View>
+    </Screen>
+  );
+}
+
+/** Also succeeds when Premium arrives by a restore or a late approval. */
+export function Paywall({feature, onPurchased}: RouteProps['Paywall']) {
+  return useAppSelector(selectIsPremium) ? (
+    <SuccessScreen feature={feature} onPurchased={onPurchased} />
+  ) : (
+    <OfferScreen feature={feature} />
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {alignItems: 'center', gap: 12},
+  links: {flexDirection: 'row', justifyContent: 'center', marginTop: -8},
+  success: {flexGrow: 1, justifyContent: 'center', gap: 20},
+});
