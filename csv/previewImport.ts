@@ -17,6 +17,8 @@ const CATALOG_BATCH_SIZE = 500;
 export interface ImportPreview extends ParsedCsv {
   additions: ImportDraft[];
   existingCount: number;
+  /** Of the existing records, those that the import adds details to. */
+  linkedCount: number;
 }
 
 /** Throws `CsvError` for an oversized file, before reading it if possible. */
@@ -71,11 +73,12 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const parsedCsv = parseRecordsCsv(text, options);
   const drafts = await addCatalogFields(catalog, parsedCsv.drafts);
-  const {additions} = await planImport(queries, drafts);
+  const {additions, links} = await planImport(queries, drafts);
   return {
     ...parsedCsv,
     drafts,
     additions,
     existingCount: drafts.length - additions.length,
+    linkedCount: links.length,
   };
 }

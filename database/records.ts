@@ -25,6 +25,9 @@ export type RecordDraft = RecordChanges &
 // 200 rows of 30 columns stay well below SQLite's 32,766 parameters.
 const INSERT_BATCH_SIZE = 200;
 
+// Changing only these must not queue the record for sync.
+const LOCAL_COLUMNS = ['spinePhotoPath', 'spineText'];
+
 // Discogs writes both "The Who" and "Who, The".
 const ARTICLE_PATTERN = /^the | the$/;
 
@@ -124,39 +127,44 @@ export async function updateRecord(
   if (record === null) {
     return null;
   }
+  const hasSyncedChange = Object.keys(changes).some(
+    column => !LOCAL_COLUMNS.includes(column),
+  );
   const [updatedRecord] = await transaction
     .update(records)
     .set({
       ...changes,
       ...getDerivedColumns({...record, ...changes}),
-      updatedAt: getNextUpdatedAt(records),
+      ...(hasSyncedChange && {updatedAt: getNextUpdatedAt(records)}),
     })
     .where(eq(records.id, id))
     .returning();
   return updatedRecord;
 }
 
+/** Resolves to the deleted row, or to null for a missing or deleted record. */
 export async function deleteRecord(
   transaction: Queries,
   id: string,
-): Promise<void> {
-  await transaction
+): Promise<VinylRecord | null> {
+  const [deletedRecord] = await transaction
     .update(records)
     .set(getDeletionStamp(records))
-    .where(and(eq(records.id, id), isNull(records.deletedAt)));
+    .where(and(eq(records.id, id), isNull(records.deletedAt)))
+    .returning();
+  return deletedRecord ?? null;
 }
 
-/** Undoes `deleteRecord`, also after sync has purged the row. */
+/** Takes the result of `deleteRecord`. Works after sync has purged the row. */
 export async function restoreRecord(
   transaction: Queries,
-  record: VinylRecord,
+  deletedRecord: VinylRecord,
 ): Promise<void> {
-  // The deletion was stamped with the clock, or with `record.updatedAt + 1`
-  // if that was later. The restored row must be newer to win in sync.
-  const updatedAt = Math.max(Date.now(), record.updatedAt + 2);
+  // The restored row must be newer than the deletion to win in sync.
+  const updatedAt = Math.max(Date.now(), deletedRecord.updatedAt + 1);
   await transaction
     .insert(records)
-    .values({...record, deletedAt: null, updatedAt})
+    .values({...deletedRecord, deletedAt: null, updatedAt})
     .onConflictDoUpdate({
       target: records.id,
       set: {deletedAt: null, updatedAt: getNextUpdatedAt(records)},

@@ -3,7 +3,7 @@ import {normalizeText} from '../recognition/text/normalize';
 import type {Queries} from './database';
 import {records, type RecordStatus, type VinylRecord} from './schema/records';
 
-export const RECORD_SORTS = ['added', 'artist', 'title', 'year'] as const;
+export const RECORD_SORTS = ['recent', 'artist', 'title', 'year'] as const;
 
 export type RecordSort = (typeof RECORD_SORTS)[number];
 
@@ -12,15 +12,22 @@ export interface RecordFilter {
   searchQuery?: string;
 }
 
-export interface RecordPage extends RecordFilter {
+export interface RecordListing extends RecordFilter {
   sort: RecordSort;
-  offset: number;
-  limit: number;
 }
+
+export interface RecordPage {
+  records: VinylRecord[];
+  nextOffset: number | null;
+  /** Only on the first page. */
+  counts?: {totalCount: number; matchCount: number};
+}
+
+const PAGE_SIZE = 60;
 
 // Each order follows one index of the schema, so SQLite never sorts.
 const SORT_ORDERS = {
-  added: [desc(records.createdAt), desc(records.id)],
+  recent: [desc(records.createdAt), desc(records.id)],
   artist: [
     records.artistSortKey,
     records.year,
@@ -80,7 +87,7 @@ export async function countRecords(
 
 export function listRecords(
   queries: Queries,
-  page: RecordPage,
+  page: RecordListing & {offset: number; limit: number},
 ): Promise<VinylRecord[]> {
   return queries
     .select()
@@ -89,4 +96,28 @@ export function listRecords(
     .orderBy(...SORT_ORDERS[page.sort])
     .limit(page.limit)
     .offset(page.offset);
+}
+
+async function getCounts(queries: Queries, filter: RecordFilter) {
+  const totalCount = await countRecords(queries, {status: filter.status});
+  const matchCount = filter.searchQuery
+    ? await countRecords(queries, filter)
+    : totalCount;
+  return {totalCount, matchCount};
+}
+
+export async function getRecordPage(
+  queries: Queries,
+  listing: RecordListing,
+  offset: number,
+): Promise<RecordPage> {
+  const counts = offset === 0 ? await getCounts(queries, listing) : undefined;
+  // A known count ends the index scan at the last match.
+  const limit = Math.min(PAGE_SIZE, counts?.matchCount ?? PAGE_SIZE);
+  const pageRecords = await listRecords(queries, {...listing, offset, limit});
+  return {
+    records: pageRecords,
+    nextOffset: pageRecords.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
+    counts,
+  };
 }
