@@ -32,6 +32,7 @@ function createQueries(execute: SqlDriver['execute']): Queries {
       const rows = await execute(sql, parameters);
       return {rows: method === 'get' ? rows[0] : rows};
     },
+    undefined,
     {casing: 'snake_case'},
   );
 }

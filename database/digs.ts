@@ -64,7 +64,7 @@ export async function endDig(
   return summary;
 }
 
-function belongsToDig(digId: string) {
+export function belongsToDig(digId: string) {
   return and(eq(digItems.digId, digId), isNull(digItems.deletedAt));
 }
 
