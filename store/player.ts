@@ -17,13 +17,13 @@ export const playerSlice = createSlice({
   name: 'player',
   initialState,
   reducers: {
-    previewRequested(
+    startPreview(
       state,
       {payload}: PayloadAction<Omit<ActivePreview, 'phase'>>,
     ) {
       state.activePreview = {...payload, phase: 'loading'};
     },
-    previewPhaseChanged(
+    setPreviewPhase(
       state,
       {payload}: PayloadAction<Omit<ActivePreview, 'releaseId'>>,
     ) {
@@ -31,7 +31,7 @@ export const playerSlice = createSlice({
         state.activePreview.phase = payload.phase;
       }
     },
-    previewStopped(state, {payload: ownerId}: PayloadAction<string>) {
+    stopPreview(state, {payload: ownerId}: PayloadAction<string>) {
       if (state.activePreview?.ownerId === ownerId) {
         state.activePreview = null;
       }
@@ -42,6 +42,5 @@ export const playerSlice = createSlice({
   },
 });
 
-export const {previewRequested, previewPhaseChanged, previewStopped} =
-  playerSlice.actions;
+export const {startPreview, setPreviewPhase, stopPreview} = playerSlice.actions;
 export const {selectActivePreview} = playerSlice.selectors;

@@ -1,0 +1,35 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Icon, type IconName} from '../../components/Icon';
+import type {ColorName} from '../../helpers/theme';
+
+interface StatusLineProps {
+  icon: IconName;
+  color?: ColorName;
+  text: string;
+  detail: string;
+}
+
+export function StatusLine({
+  icon,
+  color = 'textMuted',
+  text,
+  detail,
+}: StatusLineProps) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} color={color} />
+      <View aria-live="polite" style={styles.texts}>
+        <AppText variant="bodyStrong">{text}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {detail}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 14},
+  texts: {flex: 1},
+});
