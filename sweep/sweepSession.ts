@@ -43,11 +43,10 @@ export const INITIAL_PROGRESS: SweepProgress = {
 
 /** SQLite reports SQLITE_FULL with this message, and Drizzle wraps the error. */
 function isDiskFull(error: unknown): boolean {
+  const cause = error instanceof Error ? (error.cause ?? error) : error;
   return (
     error instanceof DiskFullError ||
-    (error instanceof Error &&
-      (error.message.includes('database or disk is full') ||
-        isDiskFull(error.cause)))
+    String(cause).includes('database or disk is full')
   );
 }
 

@@ -88,9 +88,10 @@ export class SpineScanner {
     this.previous = {profile, timeMs};
     const colorShift = previous ? estimateShift(previous.profile, profile) : 0;
     const elapsedSeconds = Math.max(1, timeMs - (previous?.timeMs ?? 0)) / 1000;
-    this.tracker.moveCamera(
-      colorShift === null ? null : colorShift * frame.width,
-    );
+    // Colours can agree by chance over a small overlap, so only text may bridge one.
+    const isShiftReliable =
+      colorShift !== null && Math.abs(colorShift) <= MAX_SHIFT;
+    this.tracker.moveCamera(isShiftReliable ? colorShift * frame.width : null);
     const colorVelocity = (colorShift ?? 0) / elapsedSeconds;
     if (Math.abs(colorVelocity) > MAX_SPEED) {
       return {

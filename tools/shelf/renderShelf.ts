@@ -1,5 +1,5 @@
 import type {Point, Size} from '../../recognition/frame';
-import {SLEEVE_HEIGHT, type ShelfSpine} from './shelfLayout';
+import {END_MARGIN, SLEEVE_HEIGHT, type ShelfSpine} from './shelfLayout';
 
 export interface ShelfCamera extends Size {
   /** The point at the frame's centre, in millimetres. The shelf board is y = 0 and y points down. */
@@ -31,7 +31,7 @@ function renderSpine(spine: ShelfSpine): string {
     <g transform="${textTransform}" fill="${spine.ink}" font-family="${spine.fontFamily}"
       font-size="${fontSize}" font-weight="${spine.isBold ? 700 : 400}" text-rendering="geometricPrecision">
       <text x="${spine.margin}" y="${baseline}">${pieces.join('')}</text>
-      <text x="${height - 12}" y="${baseline}" text-anchor="end">${escapeXml(spine.endPiece)}</text>
+      <text x="${height - END_MARGIN}" y="${baseline}" text-anchor="end">${escapeXml(spine.endPiece)}</text>
     </g>
   </g>`;
 }

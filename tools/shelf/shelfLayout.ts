@@ -1,5 +1,6 @@
 import type {ReleaseFields} from '../../recognition/release';
 import {stripArtistSuffix} from '../../recognition/text/normalize';
+import type {Random} from '../text-model/random';
 
 /** A rendered spine. Lengths are in millimetres. */
 export interface ShelfSpine {
@@ -25,6 +26,8 @@ export interface ShelfSpine {
 
 export const SLEEVE_HEIGHT = 315;
 
+export const END_MARGIN = 12;
+
 const FONT_FAMILIES = [
   'Liberation Sans, sans-serif',
   'Liberation Serif, serif',
@@ -34,8 +37,11 @@ const FONT_FAMILIES = [
   'DejaVu Serif, serif',
 ];
 
-/** Background and ink. The last three have a contrast ratio below 3. */
-export const SPINE_COLORS = [
+/** The pairs after these have a contrast ratio below 3. */
+const HIGH_CONTRAST_COLOR_COUNT = 11;
+
+/** Background and ink. */
+const SPINE_COLORS = [
   ['#1f3a5f', '#f2ede4'],
   ['#f2b134', '#241a0e'],
   ['#e8a598', '#4a1420'],
@@ -53,7 +59,7 @@ export const SPINE_COLORS = [
 ];
 
 /** An upper estimate of a character's width, in font sizes. */
-const CHARACTER_WIDTH = 0.72;
+export const CHARACTER_WIDTH = 0.72;
 const MAX_FONT_SIZE = 4.4;
 const MAX_LEAN_DEGREES = 5;
 
@@ -63,59 +69,60 @@ export function getSpineCenterX(spine: ShelfSpine, altitude: number): number {
   return spine.left + spine.width / 2 + altitude * Math.tan(lean);
 }
 
-function createSpine(release: ReleaseFields, getRandom: () => number) {
-  const getBetween = (min: number, max: number) =>
-    min + (max - min) * getRandom();
-  const pickItem = <Item>(items: Item[]) =>
-    items[Math.floor(getRandom() * items.length)];
+function createSpine(release: ReleaseFields, random: Random) {
   // Four in five are single sleeves, the others gatefolds.
-  const width = getRandom() < 0.8 ? getBetween(3.2, 5) : getBetween(5, 8);
+  const width = random.hasChance(0.8)
+    ? random.getNumber(3.2, 5)
+    : random.getNumber(5, 8);
   const names = [stripArtistSuffix(release.artist), release.title];
-  const orderedNames = getRandom() < 0.8 ? names : names.reverse();
-  const isUpperCase = getRandom() < 0.7;
+  const orderedNames = random.hasChance(0.8) ? names : names.reverse();
+  const isUpperCase = random.hasChance(0.7);
   const pieces = [
     ...orderedNames,
-    ...(release.label && getRandom() < 0.3
+    ...(release.label && random.hasChance(0.3)
       ? [stripArtistSuffix(release.label)]
       : []),
   ].map(piece => (isUpperCase ? piece.toUpperCase() : piece));
-  const endPiece =
-    getRandom() < 0.7 ? (release.catalogNo ?? '').split(',')[0] : '';
+  const endPiece = random.hasChance(0.7)
+    ? (release.catalogNo ?? '').split(',')[0]
+    : '';
   const printLength =
     CHARACTER_WIDTH * (pieces.join('').length + endPiece.length + 20);
   const fontSize = Math.min(
-    width * getBetween(0.6, 0.75),
+    width * random.getNumber(0.6, 0.75),
     MAX_FONT_SIZE,
     (SLEEVE_HEIGHT - 30) / printLength,
   );
-  const [background, ink] = pickItem(SPINE_COLORS);
+  const [background, ink] = random.pickItem(SPINE_COLORS);
   return {
     width,
-    height: SLEEVE_HEIGHT - getBetween(0, 4),
+    height: SLEEVE_HEIGHT - random.getNumber(0, 4),
     background,
     ink,
-    fontFamily: pickItem(FONT_FAMILIES),
-    isBold: getRandom() < 0.5,
+    fontFamily: random.pickItem(FONT_FAMILIES),
+    isBold: random.hasChance(0.5),
     fontSize,
-    direction: getRandom() < 0.7 ? ('down' as const) : ('up' as const),
+    direction: random.hasChance(0.7) ? ('down' as const) : ('up' as const),
     pieces,
     endPiece,
     margin:
-      12 + getBetween(0, 0.6) * (SLEEVE_HEIGHT - 30 - printLength * fontSize),
-    pieceGap: fontSize * getBetween(1, 5),
+      END_MARGIN +
+      random.getNumber(0, 0.6) * (SLEEVE_HEIGHT - 30 - printLength * fontSize),
+    pieceGap: fontSize * random.getNumber(1, 5),
   };
 }
 
 /** Stands `releases` on a shelf at real size, in groups that lean together. */
 export function layOutShelf(
   releases: readonly ReleaseFields[],
-  getRandom: () => number,
+  random: Random,
 ): ShelfSpine[] {
   let left = 0;
   let leanDegrees = 0;
   return releases.map(release => {
-    const leanChange =
-      getRandom() < 0.08 ? 8 * (getRandom() - 0.5) : 0.2 * (getRandom() - 0.5);
+    const leanChange = random.hasChance(0.08)
+      ? random.getNumber(-4, 4)
+      : random.getNumber(-0.1, 0.1);
     const nextLean = Math.min(
       Math.max(leanDegrees + leanChange, -MAX_LEAN_DEGREES),
       MAX_LEAN_DEGREES,
@@ -126,8 +133,37 @@ export function layOutShelf(
       (SLEEVE_HEIGHT * (leanDegrees - nextLean) * Math.PI) / 180,
     );
     leanDegrees = nextLean;
-    const spine = {...createSpine(release, getRandom), left, leanDegrees};
+    const spine = {...createSpine(release, random), left, leanDegrees};
     left += spine.width + 0.2;
     return spine;
+  });
+}
+
+/** Wide, upright, evenly lit spines with large print, for small frames. */
+export function layOutLegibleShelf(
+  spinePieces: readonly string[][],
+): ShelfSpine[] {
+  const width = 15;
+  return spinePieces.map((pieces, index) => {
+    const [background, ink] = SPINE_COLORS[index % HIGH_CONTRAST_COLOR_COUNT];
+    const printLength =
+      CHARACTER_WIDTH * (pieces.join('').length + 2 * pieces.length);
+    const fontSize = Math.min(8, (SLEEVE_HEIGHT - 40) / printLength);
+    return {
+      left: index * (width + 1),
+      width,
+      height: SLEEVE_HEIGHT - ((index * 7) % 5) * 2,
+      leanDegrees: 0,
+      background,
+      ink,
+      fontFamily: FONT_FAMILIES[0],
+      isBold: true,
+      fontSize,
+      direction: index % 4 === 2 ? 'up' : 'down',
+      pieces,
+      endPiece: '',
+      margin: 20 + ((index * 3) % 4) * 4,
+      pieceGap: 1.2 * fontSize,
+    };
   });
 }

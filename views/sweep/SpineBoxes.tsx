@@ -2,6 +2,7 @@ import {useLayoutEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
   Easing,
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -18,9 +19,6 @@ const STATUS_COLORS: Record<SpineStatus, ColorName> = {
   matched: 'owned',
   unsure: 'wanted',
 };
-
-/** How long after a frame's arrival its velocity is assumed to hold. */
-const MAX_EXTRAPOLATION_MS = 2000;
 
 interface SpineBoxesProps {
   progress: SweepProgress;
@@ -42,12 +40,14 @@ export function SpineBoxes({progress, viewSize}: SpineBoxesProps) {
 
   const translateX = useSharedValue(0);
   useLayoutEffect(() => {
-    const ageMs = Math.min(Date.now() - frameTimeMs, MAX_EXTRAPOLATION_MS);
-    translateX.set(pointsPerMs * ageMs);
+    // The next frame's result takes about as long again to arrive.
+    const latencyMs = Date.now() - frameTimeMs;
+    translateX.set(pointsPerMs * latencyMs);
     translateX.set(
-      withTiming(pointsPerMs * MAX_EXTRAPOLATION_MS, {
-        duration: MAX_EXTRAPOLATION_MS - ageMs,
+      withTiming(2 * pointsPerMs * latencyMs, {
+        duration: latencyMs,
         easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
       }),
     );
   }, [frameTimeMs, pointsPerMs, translateX]);
