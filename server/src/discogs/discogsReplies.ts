@@ -73,7 +73,7 @@ const ListReply = Type.Object({
 function joinArtists(artists: Static<typeof Artists>): string {
   return artists
     .map(({name, join}, index) => {
-      const separator = !join || join === ',' ? ', ' : ` ${join} `;
+      const separator = ` ${join || ','} `.replace(/^ ,/, ',');
       const isLast = index === artists.length - 1;
       return stripArtistSuffix(name) + (isLast ? '' : separator);
     })
