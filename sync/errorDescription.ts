@@ -3,8 +3,7 @@ const MAX_FRAME_LENGTH = 200;
 const ERROR_NAME_PATTERN = /^\w{1,100}$/;
 
 // Hermes writes "    at functionName (address at /path/main.jsbundle:1:4821)".
-const FRAME_PATTERN =
-  /^ +at (?:async |new )?([\w$.<>?]+) \((?:address at )?(\S+):(\d+):(\d+)\)$/;
+const FRAME_PATTERN = /^ +at (?:(.+) \()?(?:address at )?(\S+):(\d+):(\d+)\)?$/;
 
 interface ErrorDescription {
   errorName: string;
@@ -17,7 +16,7 @@ function formatFrame(line: string): string | null {
   if (match === null) {
     return null;
   }
-  const [, functionName, location, lineNumber, column] = match;
+  const [, functionName = 'anonymous', location, lineNumber, column] = match;
   // On iOS the directory holds an id of the installation.
   const fileName = location.split(/[?&]/)[0].split('/').filter(Boolean).pop();
   return `${functionName}@${fileName}:${lineNumber}:${column}`.slice(

@@ -11,8 +11,10 @@ async function renderSettings() {
   return {...runtime, navigator};
 }
 
-const pressText = text =>
-  act(async () => fireEvent.press(screen.getByText(text)));
+async function pressText(text) {
+  fireEvent.press(screen.getByText(text));
+  await act(async () => {});
+}
 
 it.each([
   ['Sign in', 'Account'],

@@ -33,7 +33,6 @@ const UsageEvent = Type.Object(
     event: Type.Enum([
       'digFinished',
       'sweepFinished',
-      'importFinished',
       'paywallOpened',
       'purchaseFinished',
     ]),
