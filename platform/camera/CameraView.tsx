@@ -3,20 +3,17 @@ import {StyleSheet} from 'react-native';
 import {Camera, type CameraRef} from 'react-native-vision-camera';
 import type {CameraViewProps} from '../../services/camera';
 import {PROFILE_SETTINGS} from './profiles';
-import {useBarcodeStream} from './useBarcodeStream';
 import {useFrameStream} from './useFrameStream';
 
 // CameraX rejects a request when a later one replaces it or the camera stops.
 // The `zoom` and `torchMode` props would report that through `onError`.
 function ignoreCancellation(): void {}
 
-function CameraSessionView(props: CameraViewProps) {
+export function CameraView(props: CameraViewProps) {
   const {profile, isActive, isTorchOn, onError} = props;
   const cameraRef = useRef<CameraRef>(null);
   const [startCount, countStart] = useReducer((count: number) => count + 1, 0);
-  const frameOutput = useFrameStream(props);
-  const barcodeOutput = useBarcodeStream(props);
-  const output = profile === 'barcode' ? barcodeOutput : frameOutput;
+  const output = useFrameStream(props);
 
   // A stopped camera forgets both settings, so each start applies them again.
   useEffect(() => {
@@ -53,9 +50,4 @@ function CameraSessionView(props: CameraViewProps) {
       onError={onError}
     />
   );
-}
-
-export function CameraView(props: CameraViewProps) {
-  // Each profile has its own session, so no frame of one reaches the next.
-  return <CameraSessionView key={props.profile} {...props} />;
 }

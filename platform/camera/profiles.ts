@@ -2,7 +2,7 @@ import type {Size} from '../../recognition/frame';
 import type {CameraProfile} from '../../services/camera';
 
 interface ProfileSettings {
-  /** The target size of an upright frame. Barcodes have their own output. */
+  /** The target size of an upright frame. */
   resolution: Size;
   /**
    * Main cameras focus from as far as 20 cm. Zoom makes a small subject fill
@@ -11,6 +11,7 @@ interface ProfileSettings {
   zoom: number;
 }
 
+// Dig's modes share this object, so a change of mode keeps the session running.
 const FULL_HD = {width: 1080, height: 1920};
 
 export const PROFILE_SETTINGS: Record<CameraProfile, ProfileSettings> = {

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {Platform} from 'react-native';
+import type {Image} from 'react-native-nitro-image';
 import {
   HybridFrameConverter,
   useFrameOutput,
@@ -10,6 +11,12 @@ import {createSynchronizable, scheduleOnRN} from 'react-native-worklets';
 import type {CameraViewProps} from '../../services/camera';
 import {consumeImage} from '../image/imageFrame';
 import {PROFILE_SETTINGS} from './profiles';
+import {scanBarcodes} from './scanBarcodes';
+
+type FrameHandlers = Pick<
+  CameraViewProps,
+  'onFrame' | 'onBarcodes' | 'onError'
+>;
 
 function ignoreDroppedFrame(): void {}
 
@@ -22,29 +29,48 @@ async function convertToImage(cameraFrame: CameraFrame) {
   }
 }
 
-/** Returns an output that calls `onFrame` with one upright frame at a time. */
+/** Runs both handlers at once, and waits for both even if one rejects. */
+async function processImage(
+  image: Image,
+  {onFrame, onBarcodes, onError}: FrameHandlers,
+): Promise<void> {
+  async function reportBarcodes() {
+    const barcodes = onBarcodes ? await scanBarcodes(image) : [];
+    if (barcodes.length > 0) {
+      onBarcodes?.(barcodes);
+    }
+  }
+  await consumeImage(image, frame =>
+    Promise.all([
+      reportBarcodes().catch(onError),
+      onFrame?.(frame).catch(onError),
+    ]),
+  );
+}
+
+/** Returns an output that gives the handlers one upright frame at a time. */
 export function useFrameStream({
   profile,
   onFrame,
+  onBarcodes,
   onError,
 }: CameraViewProps): CameraFrameOutput {
   const [isBusy] = useState(() => createSynchronizable(false));
-  const handlers = useRef({onFrame, onError});
+  const handlersRef = useRef<FrameHandlers>({onError});
   useEffect(() => {
-    handlers.current = {onFrame, onError};
+    handlersRef.current = {onFrame, onBarcodes, onError};
     return () => {
-      handlers.current = {onFrame: undefined, onError};
+      handlersRef.current = {onError};
     };
-  }, [onFrame, onError]);
+  }, [onFrame, onBarcodes, onError]);
 
   const deliverFrame = useCallback(
     async (cameraFrame: CameraFrame) => {
       try {
-        await consumeImage(await convertToImage(cameraFrame), async frame =>
-          handlers.current.onFrame?.(frame),
-        );
+        const image = await convertToImage(cameraFrame);
+        await processImage(image, handlersRef.current);
       } catch (error) {
-        handlers.current.onError(error as Error);
+        handlersRef.current.onError(error as Error);
       } finally {
         isBusy.setBlocking(false);
       }
@@ -73,7 +99,7 @@ export function useFrameStream({
     // The converter rotates the pixels on Android. On iOS it only sets an
     // orientation flag, which cropping ignores, so the camera rotates them.
     enablePhysicalBufferRotation: Platform.OS === 'ios',
-    onFrame: onFrame === undefined ? undefined : forwardFrame,
+    onFrame: onFrame || onBarcodes ? forwardFrame : undefined,
     onFrameDropped: ignoreDroppedFrame,
   });
 }
