@@ -11,7 +11,7 @@ module.exports = {
   },
   // These packages ship ES modules or untranspiled React Native source.
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@ant-design|@formatjs|@invertase|@op-engineering|@shopify|@reduxjs|expo|immer|intl-messageformat|react-intl|react-redux|uilib-native|uuid))',
+    'node_modules/(?!(@react-native|react-native|@ant-design|@formatjs|@invertase|@litertjs|@op-engineering|@shopify|@reduxjs|expo|immer|intl-messageformat|react-intl|react-redux|uilib-native|uuid))',
   ],
   testTimeout: 30_000,
 };

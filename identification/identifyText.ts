@@ -37,9 +37,10 @@ function createAlbumGroup(name: NameCandidate): AlbumGroup {
 export async function matchAlbumGroups(
   {database, catalog}: IdentificationSources,
   query: TextQuery,
+  limit?: number,
 ): Promise<AlbumGroup[]> {
   const personalNames = createPersonalNameSource(database);
-  const match = await matchText(catalog, query, {personalNames});
+  const match = await matchText(catalog, query, {personalNames, limit});
   return match.status === 'unknown'
     ? []
     : match.candidates.map(createAlbumGroup);
@@ -60,18 +61,12 @@ export async function searchAlbums(
   sources: IdentificationSources,
   text: string,
 ): Promise<AlbumCandidate[]> {
-  const {candidates: names} = await matchText(
-    sources.catalog,
-    {kind: 'typed', text},
-    {
-      personalNames: createPersonalNameSource(sources.database),
-      limit: SEARCH_NAME_LIMIT,
-    },
-  );
-  const {candidates} = await resolveAlbums(
+  const groups = await matchAlbumGroups(
     sources,
-    names.map(createAlbumGroup),
+    {kind: 'typed', text},
+    SEARCH_NAME_LIMIT,
   );
+  const {candidates} = await resolveAlbums(sources, groups);
   const corrected =
     (await identifyByCorrection(sources, text))?.candidates ?? [];
   const keys = [...corrected, ...candidates].map(({release}) =>

@@ -1,4 +1,4 @@
-import {and, inArray, isNull, or} from 'drizzle-orm';
+import {and, inArray, isNull, or, type Column} from 'drizzle-orm';
 import type {Queries} from '../database/database';
 import {records, type VinylRecord} from '../database/schema/records';
 import {getAlbumKey} from '../recognition/release';
@@ -7,8 +7,10 @@ import type {Album, Ownership} from './types';
 
 type AlbumIdentity = Pick<Album, 'release' | 'recordId'>;
 
-function isPresent<Value>(value: Value | null): value is Value {
-  return value !== null;
+/** Undefined for no values: an empty `in` list stops SQLite from using the indexes. */
+function isAnyOf(column: Column, values: (string | number | null)[]) {
+  const presentValues = values.filter(Boolean);
+  return presentValues.length > 0 ? inArray(column, presentValues) : undefined;
 }
 
 export function getAlbumNameKey({release}: AlbumIdentity): string {
@@ -16,35 +18,29 @@ export function getAlbumNameKey({release}: AlbumIdentity): string {
 }
 
 /** The user's records that share an id or a name with one of `albums`. */
-export function findRelatedRecords(
+export async function findRelatedRecords(
   queries: Queries,
   albums: readonly AlbumIdentity[],
   recordIds: readonly string[] = [],
 ): Promise<VinylRecord[]> {
-  const releases = albums.map(album => album.release);
-  return queries
-    .select()
-    .from(records)
-    .where(
-      and(
-        isNull(records.deletedAt),
-        or(
-          inArray(records.id, [
-            ...recordIds,
-            ...albums.map(album => album.recordId).filter(isPresent),
-          ]),
-          inArray(
-            records.releaseId,
-            releases.map(release => release.releaseId).filter(isPresent),
-          ),
-          inArray(
-            records.masterId,
-            releases.map(release => release.masterId).filter(isPresent),
-          ),
-          inArray(records.nameKey, albums.map(getAlbumNameKey).filter(Boolean)),
-        ),
-      ),
-    );
+  const isRelated = or(
+    isAnyOf(records.id, [...recordIds, ...albums.map(album => album.recordId)]),
+    isAnyOf(
+      records.releaseId,
+      albums.map(album => album.release.releaseId),
+    ),
+    isAnyOf(
+      records.masterId,
+      albums.map(album => album.release.masterId),
+    ),
+    isAnyOf(records.nameKey, albums.map(getAlbumNameKey)),
+  );
+  return isRelated === undefined
+    ? []
+    : queries
+        .select()
+        .from(records)
+        .where(and(isNull(records.deletedAt), isRelated));
 }
 
 export function isCopyOfAlbum(

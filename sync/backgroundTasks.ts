@@ -1,7 +1,9 @@
 import type {AppRuntime} from '../store/runtime';
 import {startConnectivity} from './connectivity';
 import {startCrashReports} from './crashReports';
+import {startDiscogsSync} from './discogs/startDiscogsSync';
 import {startEntitlement} from './entitlement';
+import {startLearning} from './learning/startLearning';
 import {startSpinePhotoCleanup} from './spinePhotoCleanup';
 import {startSync} from './startSync';
 import {startUsage} from './usage';
@@ -9,7 +11,9 @@ import {startUsage} from './usage';
 const BACKGROUND_TASKS = [
   startConnectivity,
   startCrashReports,
+  startDiscogsSync,
   startEntitlement,
+  startLearning,
   startSpinePhotoCleanup,
   startSync,
   startUsage,

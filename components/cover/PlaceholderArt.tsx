@@ -23,7 +23,9 @@ export const PlaceholderArt = memo(function PlaceholderArt({
   const {palette, pattern} = getPlaceholderDesign(albumKey);
   const titleSize = size * 0.105;
   return (
-    <View style={{backgroundColor: palette.background}}>
+    <View
+      testID="placeholder-art"
+      style={{backgroundColor: palette.background}}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <PatternShapes pattern={pattern} palette={palette} />
       </Svg>

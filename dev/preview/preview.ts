@@ -4,7 +4,12 @@ import {startApp} from '../../navigation/startApp';
 import type {CatalogRelease} from '../../recognition/release';
 import type {RouteName, RouteProps} from '../../services/routes';
 import {fetchImage} from './camera/canvas';
-import {createEmptyScene, createHeldImageScene} from './camera/scenes';
+import {
+  createEmptyScene,
+  createHeldImageScene,
+  drawUnknownSleeve,
+} from './camera/scenes';
+import {createShelfScene, type PanSpeed} from './camera/shelfScene';
 import {fileObjectStore} from './files';
 import {PreviewNavigation} from './navigation/previewNavigation';
 import {
@@ -64,6 +69,17 @@ export async function createPreview() {
       services.camera.scene = createHeldImageScene(
         image,
         tiltDegrees + turnDegrees,
+      );
+    },
+
+    async showShelf(spinePieces: string[][], speed: PanSpeed) {
+      services.camera.scene = await createShelfScene(spinePieces, speed);
+    },
+
+    async showUnknownSleeve() {
+      services.camera.scene = createHeldImageScene(
+        await drawUnknownSleeve(),
+        2,
       );
     },
 

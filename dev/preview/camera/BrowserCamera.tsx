@@ -10,6 +10,7 @@ import {recognizeLines, recognizeSpineLines} from './ocr';
 import {createEmptyScene, type CameraScene} from './scenes';
 
 const FRAME_INTERVAL_MS = 150;
+const LIVE_PICTURE_INTERVAL_MS = 80;
 
 const CANVAS_STYLE = {
   position: 'absolute',
@@ -84,6 +85,16 @@ function createCameraView(camera: BrowserCamera) {
         isRunning = false;
       };
     }, [isActive]);
+
+    useEffect(() => {
+      const interval = setInterval(() => {
+        const picture = camera.scene.drawLivePicture?.();
+        if (picture) {
+          canvasRef.current?.getContext('2d')?.drawImage(picture, 0, 0);
+        }
+      }, LIVE_PICTURE_INTERVAL_MS);
+      return () => clearInterval(interval);
+    }, []);
 
     return <canvas ref={canvasRef} aria-hidden style={CANVAS_STYLE} />;
   };

@@ -4,6 +4,8 @@ import {createCanvasContext} from './canvas';
 export interface CameraScene {
   /** Called once for each delivered frame. */
   drawFrame(): Promise<HTMLCanvasElement>;
+  /** The picture between delivered frames, for a scene that moves. */
+  drawLivePicture?(): HTMLCanvasElement;
 }
 
 const FRAME_SIZE = {width: 960, height: 1280};
@@ -63,4 +65,22 @@ export async function createWebcamScene(): Promise<CameraScene> {
   });
   await video.play();
   return {drawFrame: async () => copyToCanvas(await createImageBitmap(video))};
+}
+
+/** A sleeve with no text, which no catalog holds. */
+export function drawUnknownSleeve(): Promise<ImageBitmap> {
+  const colors = ['#0F4C5C', '#E36414', '#F4EBD0', '#5F0F40', '#9A9E3B'];
+  const tileSize = 100;
+  const context = createCanvasContext({width: 600, height: 600});
+  for (let index = 0; index < 36; index++) {
+    const [x, y] = [(index % 6) * tileSize, Math.floor(index / 6) * tileSize];
+    context.fillStyle =
+      colors[(index * index + Math.floor(index / 4)) % colors.length];
+    context.fillRect(x, y, tileSize, tileSize);
+    context.fillStyle = colors[(index * 3 + 1) % colors.length];
+    context.fill(
+      new Path2D(`M${x} ${y}h${tileSize}l${-(index % 3) * 50} ${tileSize}z`),
+    );
+  }
+  return createImageBitmap(context.canvas);
 }

@@ -37,6 +37,7 @@ export function CameraControls({preview}: {preview: Preview}) {
       <button onClick={() => preview.showSample('label', releaseId)}>
         Label
       </button>
+      <button onClick={preview.showUnknownSleeve}>Unknown sleeve</button>
       <button onClick={preview.showNothing}>Nothing</button>
       <button
         onClick={async () => {

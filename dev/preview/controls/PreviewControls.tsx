@@ -1,12 +1,18 @@
 import type {Preview} from '../preview';
+import {BillingControls} from './BillingControls';
 import {CameraControls} from './CameraControls';
+import {MailControls} from './MailControls';
 import {PhoneControls} from './PhoneControls';
+import {ShelfControls} from './ShelfControls';
 
 export function PreviewControls({preview}: {preview: Preview}) {
   return (
     <>
       <PhoneControls preview={preview} />
       <CameraControls preview={preview} />
+      <ShelfControls preview={preview} />
+      <BillingControls preview={preview} />
+      <MailControls preview={preview} />
     </>
   );
 }
