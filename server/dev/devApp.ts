@@ -4,7 +4,12 @@ import {buildApp} from '../src/app';
 import {createDatabase} from '../src/database/database';
 import {createFakeAuth} from './auth/fakeAuth';
 import {devAuthRoutes} from './auth/routes';
+import {
+  createDevProviderOptions,
+  devProviderRoutes,
+} from './discogs/devProviders';
 import {fakeReceiptVerifiers} from './entitlements/fakeReceipts';
+import {createDevRecognition} from './naming/devRecognition';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -17,6 +22,7 @@ interface DevAppOptions {
 /** The app with a fake for every external service, and routes under /dev. */
 export async function buildDevApp({
   databaseUrl,
+  publicUrl,
 }: DevAppOptions): Promise<FastifyInstance> {
   const database = createDatabase(databaseUrl);
   const auth = await createFakeAuth();
@@ -27,6 +33,8 @@ export async function buildDevApp({
     // Browser tests and benchmarks all come from one address.
     rateLimitMultiplier: 1000,
     auth,
+    providers: createDevProviderOptions(database, publicUrl),
+    recognition: createDevRecognition(),
     receiptVerifiers: fakeReceiptVerifiers,
   });
   app.register(cors, {
@@ -35,5 +43,6 @@ export async function buildDevApp({
     exposedHeaders: ['retry-after'],
   });
   app.register(devAuthRoutes, auth);
+  app.register(devProviderRoutes, {publicUrl});
   return app;
 }

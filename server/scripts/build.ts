@@ -6,7 +6,7 @@ const OUTPUT_DIRECTORY = 'dist';
 
 await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
 const {metafile} = await build({
-  entryPoints: ['src/server.ts'],
+  entryPoints: ['src/server.ts', 'src/naming/recognitionWorker.ts'],
   entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,
   bundle: true,

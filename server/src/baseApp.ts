@@ -52,7 +52,8 @@ export async function createBaseApp(
   app.addSchema(AccountSchema);
   app.addHook('onRoute', route => {
     const response = {
-      default: {$ref: 'Error'},
+      '4xx': {$ref: 'Error'},
+      '5xx': {$ref: 'Error'},
       ...(route.schema?.response as object | undefined),
     };
     route.schema = {...route.schema, response};

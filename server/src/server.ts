@@ -5,6 +5,9 @@ import {loadAuthOptions} from './auth/config';
 import {loadConfig} from './config';
 import {createDatabase} from './database/database';
 import {migrateDatabase} from './database/migrate';
+import {loadReceiptVerifiers} from './entitlements/config';
+import {loadRecognitionOptions} from './naming/config';
+import {loadProviderOptions} from './providers/config';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../migrations', import.meta.url),
@@ -21,6 +24,11 @@ async function startServer(): Promise<void> {
     trustedProxies: config.TRUSTED_PROXIES,
     rateLimitMultiplier: config.RATE_LIMIT_MULTIPLIER,
     auth: loadAuthOptions(),
+    receiptVerifiers: loadReceiptVerifiers(),
+    providers: loadProviderOptions(database),
+    recognition: await loadRecognitionOptions(
+      new URL('recognitionWorker.js', import.meta.url),
+    ),
   });
   await migrateDatabase(config.DATABASE_URL, MIGRATIONS_DIRECTORY);
 

@@ -1,3 +1,4 @@
+import {DrizzleQueryError} from 'drizzle-orm';
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
@@ -34,7 +35,9 @@ export async function runInTransaction<Result>(
   database: Database,
   work: (transaction: Queries) => Promise<Result>,
 ): Promise<Result> {
-  const client = await database.$client.connect();
+  const client = await database.$client.connect().catch(error => {
+    throw new DrizzleQueryError('begin', [], error);
+  });
   try {
     return await drizzle(client, DRIZZLE_OPTIONS).transaction(work);
   } finally {

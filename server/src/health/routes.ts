@@ -6,7 +6,7 @@ export const healthRoutes: FastifyPluginAsyncTypebox = async app => {
   app.get(
     '/health',
     {
-      logLevel: 'warn',
+      logLevel: 'silent',
       config: {rateLimit: false},
       schema: {
         summary: 'Replies 200 while PostgreSQL is reachable, otherwise 503',

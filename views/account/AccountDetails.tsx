@@ -1,0 +1,108 @@
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {SectionTitle} from '../../components/SectionTitle';
+import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
+import {createStylesHook, radii} from '../../helpers/theme';
+import {useNavigator} from '../../services/navigator';
+import type {Account} from '../../store/account';
+import {selectDiscogsConnection} from '../../store/discogs';
+import {useAppSelector} from '../../store/store';
+import {selectSyncPhase} from '../../store/syncStatus';
+import {messages} from './messages';
+import {OwnerConflictCard} from './OwnerConflictCard';
+import {ProviderLogo} from './ProviderLogo';
+import {SessionActions, type SessionActionsProps} from './SessionActions';
+import {SyncCard} from './SyncCard';
+import {useAccountCounts} from './useAccountCounts';
+
+interface AccountDetailsProps {
+  account: Account;
+  onDeleted: SessionActionsProps['onDeleted'];
+}
+
+function DiscogsRow() {
+  const {formatMessage} = useIntl();
+  const navigator = useNavigator();
+  const connection = useAppSelector(selectDiscogsConnection);
+  const description =
+    connection === null
+      ? formatMessage(messages.discogsDisconnected)
+      : formatMessage(
+          connection.isRevoked
+            ? messages.discogsRevoked
+            : messages.discogsConnected,
+          {
+            username: connection.username,
+          },
+        );
+  return (
+    <SettingsRow
+      icon="link"
+      title={formatMessage(messages.discogs)}
+      description={description}
+      onPress={() => navigator.open('Discogs', {})}
+    />
+  );
+}
+
+export function AccountDetails({account, onDeleted}: AccountDetailsProps) {
+  const {formatMessage} = useIntl();
+  const styles = useStyles();
+  const hasOwnerConflict = useAppSelector(selectSyncPhase) === 'ownerConflict';
+  const {data: counts} = useAccountCounts();
+  const {provider, displayName, userId} = account;
+
+  return (
+    <>
+      <Card accessible style={styles.identity}>
+        <View style={styles.logo}>
+          <ProviderLogo provider={provider} size={24} />
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">
+            {displayName ?? formatMessage(messages.unnamedAccount)}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {formatMessage(messages.signedInWith, {provider})}
+          </AppText>
+        </View>
+      </Card>
+
+      <SectionTitle>{formatMessage(messages.syncSection)}</SectionTitle>
+      {counts &&
+        (hasOwnerConflict ? (
+          <OwnerConflictCard userId={userId} counts={counts} />
+        ) : (
+          <SyncCard counts={counts} />
+        ))}
+
+      <SectionTitle>{formatMessage(messages.connectionsSection)}</SectionTitle>
+      <SettingsGroup>
+        <DiscogsRow />
+      </SettingsGroup>
+
+      <View style={styles.sessionActions}>
+        <SessionActions
+          pendingCount={counts?.pendingCount ?? 0}
+          onDeleted={onDeleted}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(theme => ({
+  identity: {flexDirection: 'row', alignItems: 'center', gap: 14},
+  logo: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: theme.surfaceRaised,
+  },
+  texts: {flex: 1},
+  sessionActions: {marginTop: 12},
+}));

@@ -1,0 +1,19 @@
+import {defineScopedMessages} from '../../i18n/messages';
+
+export const messages = defineScopedMessages('emailSignIn', {
+  addressTitle: 'Your email',
+  addressBody: 'We’ll send you a six-digit code. No password needed.',
+  addressLabel: 'Email address',
+  addressPlaceholder: 'you@example.com',
+  addressInvalid: 'Enter an address like you@example.com',
+  sendCode: 'Send code',
+
+  codeTitle: 'Check your email',
+  codeBody: 'Enter the code we sent to {email}. It works for 10 minutes.',
+  codeLabel: 'Six-digit code',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendCountdown: 'Send a new code in {seconds} s',
+  resent: 'A new code is on its way',
+  changeAddress: 'Use another address',
+});
