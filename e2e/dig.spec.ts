@@ -96,7 +96,7 @@ test('a shared barcode offers its pressings', async ({phone}) => {
   await nameSleeve(phone, 'Barcode', findBarcodedRelease('Rumours'));
 
   await phone
-    .getButton(/^\d{4} · .+ · /)
+    .getButton(/^\d{4} · /)
     .first()
     .click();
 

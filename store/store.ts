@@ -65,6 +65,8 @@ export async function createAppStore(database: Database) {
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
+        // Immer already freezes the state.
+        immutableCheck: false,
         serializableCheck: {
           ignoredActions: [PERSIST, REGISTER, setToast.type],
           ignoredPaths: [toastSlice.reducerPath],

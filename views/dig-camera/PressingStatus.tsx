@@ -1,11 +1,13 @@
 import {useIntl} from 'react-intl';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
+import {Touchable} from '../../components/Touchable';
 import {getPressingVerdict} from '../../dig/pressing';
 import type {ResultCard} from '../../dig/types';
 import {joinDetails} from '../../helpers/format';
+import {createStylesHook, radii} from '../../helpers/theme';
 import type {Ownership} from '../../identification/types';
 import {messages} from './messages';
 import {usePressingCheck} from './usePressingCheck';
@@ -25,6 +27,7 @@ export function PressingStatus({
   card: ResultCard;
   ownership: Ownership;
 }) {
+  const styles = useStyles();
   const {formatMessage} = useIntl();
   const {pickPressing, checkPressing} = usePressingCheck(card);
   const {pressings, isPressingConfirmed} = card.candidate;
@@ -53,17 +56,25 @@ export function PressingStatus({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.options}>
         {pressings.slice(0, MAX_INLINE_PRESSING_COUNT).map(pressing => (
-          <Button
+          <Touchable
             key={pressing.releaseId}
-            isCompact
-            variant="outline"
-            label={joinDetails(
-              pressing.year,
-              pressing.country,
-              pressing.format,
-            )}
             onPress={() => pickPressing(pressing)}
-          />
+            style={styles.option}>
+            <AppText
+              variant="captionStrong"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}>
+              {joinDetails(pressing.year, pressing.country) ||
+                pressing.catalogNo}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}>
+              {pressing.format}
+            </AppText>
+          </Touchable>
         ))}
         <Button
           isCompact
@@ -76,8 +87,16 @@ export function PressingStatus({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(theme => ({
   verdict: {alignItems: 'flex-start'},
   picker: {gap: 6},
   options: {gap: 8},
-});
+  option: {
+    maxWidth: 156,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: theme.border,
+    borderRadius: radii.input,
+  },
+}));

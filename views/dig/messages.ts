@@ -7,7 +7,7 @@ export const messages = defineScopedMessages('dig', {
   owned: 'One long buzz',
   wanted: 'Two short buzzes',
   new: 'No buzz',
-  place: 'Where are you digging? (optional)',
+  place: 'Shop or fair (optional)',
   start: 'Start dig',
   resume: 'Resume dig',
   inProgress: 'In progress since {startedAt, date, ::EEEjmm}',
