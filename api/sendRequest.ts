@@ -36,10 +36,10 @@ async function fetchWithTimeout(send: typeof fetch, request: ApiRequest) {
   const abort = () => controller.abort();
   const timer = setTimeout(abort, timeoutMs);
   callerSignal.addEventListener('abort', abort);
-  if (callerSignal.aborted) {
-    abort();
-  }
   try {
+    if (callerSignal.aborted) {
+      throw new Error('signal is already aborted');
+    }
     const response = await send(request, {signal: controller.signal});
     return {response, text: await response.text()};
   } catch (error) {
@@ -64,6 +64,10 @@ export async function sendRequest(
   const {response, text} = await fetchWithTimeout(send, request);
   if (!response.ok) {
     throw createResponseError(response, text);
+  }
+  // Every route replies with a JSON object or array, or with nothing.
+  if (!/^([{[]|$)/.test(text)) {
+    throw new ApiError('invalidResponse', 'response body must be JSON');
   }
   return new Response(text === '' ? null : text, {
     status: response.status,

@@ -15,6 +15,8 @@ import {applyRemoteChanges} from '../database/syncRemoteChanges';
 
 /** The server's limit on one push. */
 const MAX_BATCH_SIZE = 1000;
+/** At three bytes a character, this is within the server's 4 MiB. */
+const MAX_BATCH_JSON_LENGTH = 1_000_000;
 /** A full page is about 600 kB, which a slow connection needs time for. */
 const REQUEST_TIMEOUT_MS = 60_000;
 
@@ -85,23 +87,18 @@ async function pushBatch(
   });
 }
 
-/** Halves a batch that exceeds the server's body limit, until its parts fit. */
+/** Halves a batch that would exceed the body limit, until its parts fit. */
 async function pushInParts(
   context: SyncContext,
   batch: QueuedChange[],
 ): Promise<void> {
-  try {
+  if (JSON.stringify(batch).length <= MAX_BATCH_JSON_LENGTH) {
     await pushBatch(context, batch);
-  } catch (error) {
-    if (!(error instanceof ApiError && error.status === 413)) {
-      throw error;
-    }
-    if (batch.length === 1) {
-      await context.database.write(transaction =>
-        rejectChanges(transaction, batch),
-      );
-      return;
-    }
+  } else if (batch.length === 1) {
+    await context.database.write(transaction =>
+      rejectChanges(transaction, batch),
+    );
+  } else {
     const middleIndex = Math.ceil(batch.length / 2);
     await pushInParts(context, batch.slice(0, middleIndex));
     await pushInParts(context, batch.slice(middleIndex));

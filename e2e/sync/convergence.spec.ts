@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import {ApiError} from '../../api/apiError';
 import {records} from '../../database/schema/records';
 import type {HeadlessPhone} from '../../tools/node/headlessPhone';
+import {createEmail} from '../support/account';
 import {
   addRecord,
-  createEmail,
   createPhone,
   DAY_MS,
   dropReply,

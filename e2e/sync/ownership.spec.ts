@@ -3,9 +3,9 @@ import {
   replaceRowsWithAccount,
 } from '../../database/syncOwner';
 import {HeadlessPhone} from '../../tools/node/headlessPhone';
+import {createEmail} from '../support/account';
 import {
   addRecord,
-  createEmail,
   createPhone,
   expect,
   listTitles,

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {test as baseTest} from '@playwright/test';
 import {asc, isNull} from 'drizzle-orm';
 import {
@@ -10,13 +9,12 @@ import {records} from '../../database/schema/records';
 import {addTestRecords} from '../../dev/testing/testRecords';
 import {startDevServer, type DevServer} from '../../tools/node/devServer';
 import {HeadlessPhone} from '../../tools/node/headlessPhone';
+import {createEmail} from '../support/account';
 
 export {expect} from '@playwright/test';
 
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
-
-export const createEmail = () => `${randomUUID()}@example.com`;
 
 export async function createPhone(server: DevServer, email: string) {
   const phone = await HeadlessPhone.create(server.url);
