@@ -54,7 +54,7 @@ export const CATALOG_SCHEMA = [
   // The rowid is a name id. See `tokens.ts` for the tokens.
   `create virtual table name_tokens using fts5(
     tokens, content = '', detail = none, columnsize = 0,
-    tokenize = "ascii tokenchars '_#'"
+    tokenize = "ascii tokenchars '_#@'"
   )`,
   // Holds the tokens of more than `RARE_TOKEN_NAME_COUNT` names.
   `create table frequent_tokens (

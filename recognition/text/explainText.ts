@@ -7,7 +7,7 @@ import {
 import {getFullRange, type Field} from './field';
 import type {FieldMatch, FieldMatcher} from './fieldMatcher';
 import type {PreparedText} from './preparedText';
-import type {Name} from './retrieveNames';
+import type {Name} from './name';
 
 /** Shorter alignments occur by chance. */
 export const MIN_ALIGNMENT_SCORE = 3 * MATCH_SCORE + 2;

@@ -2,7 +2,7 @@ import {getGrams} from '../catalog/tokens';
 import {MATCH_SCORE, type Alignment} from './align';
 import {createField, getFullRange, type Field} from './field';
 import {getMean, type PreparedText} from './preparedText';
-import type {Name} from './retrieveNames';
+import type {Name} from './name';
 import {foldLookAlikes, splitScripts} from './searchText';
 
 /** A field and its best alignment against the whole text. */

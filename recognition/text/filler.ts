@@ -1,5 +1,6 @@
+import {getGrams} from '../catalog/tokens';
 import {MATCH_SCORE, type Aligner, type Range} from './align';
-import {createField, getFullRange} from './field';
+import {createField, getFullRange, type Field} from './field';
 
 /** Wording that sleeves and labels print whatever the album. */
 const FILLER_FIELDS = [
@@ -39,26 +40,19 @@ const FILLER_FIELDS = [
   'made in the eu',
 ].map(createField);
 
-/** The share of a perfect alignment's score that counts as a reading. */
-const MIN_FILLER_SIMILARITY = 0.7;
-
-function sharesTrigram(phrase: string, text: string): boolean {
-  for (let end = 3; end <= phrase.length; end++) {
-    if (text.includes(phrase.slice(end - 3, end))) {
-      return true;
-    }
-  }
-  return false;
+/** A reading needs this share of the phrase, and about one character more. */
+function getMinScore({text}: Field): number {
+  return (0.7 * text.length + 1.2) * MATCH_SCORE;
 }
 
 export function findFillerRanges(text: string, align: Aligner): Range[] {
-  return FILLER_FIELDS.filter(field => sharesTrigram(field.text, text)).flatMap(
-    field => {
-      const alignment = align(field, getFullRange(field), getFullRange({text}));
-      const toleratedScore = field.text.length * MIN_FILLER_SIMILARITY + 1.2;
-      return alignment && alignment.score >= toleratedScore * MATCH_SCORE
-        ? [alignment.textRange]
-        : [];
-    },
+  const likelyFields = FILLER_FIELDS.filter(field =>
+    getGrams(field.text, 3).some(trigram => text.includes(trigram)),
   );
+  return likelyFields.flatMap(field => {
+    const alignment = align(field, getFullRange(field), getFullRange({text}));
+    return alignment !== null && alignment.score >= getMinScore(field)
+      ? [alignment.textRange]
+      : [];
+  });
 }

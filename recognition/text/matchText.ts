@@ -6,13 +6,9 @@ import type {Explanation} from './explainText';
 import {getFeatures} from './features';
 import {getFullRange} from './field';
 import {getNetworkName, getProbabilities} from './model';
+import {mergeNames, type Name} from './name';
 import {getMean, prepareText, type PreparedText} from './preparedText';
-import {
-  mergeNames,
-  retrieveCatalogNames,
-  retrievePersonalNames,
-  type Name,
-} from './retrieveNames';
+import {retrieveCatalogNames, retrievePersonalNames} from './retrieveNames';
 import {explainShortlist} from './shortlist';
 import type {
   MatchTextOptions,

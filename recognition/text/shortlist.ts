@@ -11,43 +11,59 @@ import {
   type FieldMatcher,
 } from './fieldMatcher';
 import type {PreparedText} from './preparedText';
-import {addPressingDetails, type Name} from './retrieveNames';
+import {addPressingDetails, type Name} from './name';
 import type {TextKind} from './types';
 
 const SHORTLIST_LENGTHS: Record<TextKind, number> = {
   typed: 20,
-  spine: 10,
+  spine: 12,
   label: 14,
   sleeve: 14,
 };
 
-const CATALOG_NO_HIT_SCORE = 8 * MATCH_SCORE;
+/** Added for each end of a whole field that meets a word or segment boundary. */
+const BOUNDARY_BONUS = MATCH_SCORE;
 
-/** Discounts an alignment that covers little of its field. */
-function getFieldScore({field, alignment, weightedScore}: FieldMatch): number {
+/** Favours an alignment that covers its whole field, as whole words. */
+function getFieldScore(
+  text: PreparedText,
+  {field, alignment, weightedScore}: FieldMatch,
+): number {
   if (alignment === null) {
     return 0;
   }
-  const {start, end} = field.core;
   const coverage =
     getOverlapLength(alignment.fieldRange, field.core) /
-    Math.max(1, end - start);
-  const isChance = alignment.score < MIN_ALIGNMENT_SCORE && coverage < 1;
-  return isChance ? 0 : (weightedScore * (2 + coverage)) / 3;
+    Math.max(1, field.core.end - field.core.start);
+  if (coverage < 1) {
+    const isChance = alignment.score < MIN_ALIGNMENT_SCORE;
+    return isChance ? 0 : (weightedScore * (1 + coverage)) / 2;
+  }
+  const {start, end} = alignment.textRange;
+  const boundaryCount =
+    text.wordStarts[start] *
+    text.wordStarts[end] *
+    (2 + text.segmentStarts[start] + text.segmentStarts[end]);
+  return weightedScore + boundaryCount * BOUNDARY_BONUS * text.weights[start];
 }
 
 /** A cheap estimate of how much of the text `name` accounts for. */
-function estimateScore(matcher: FieldMatcher, name: Name): number {
+function estimateScore(text: PreparedText, matcher: FieldMatcher, name: Name) {
   const artist = matcher.matchArtist(name);
   const title = matcher.matchTitle(name);
-  const scores = [getFieldScore(artist), getFieldScore(title)];
+  const [low, high] = [artist, title]
+    .map(match => getFieldScore(text, match))
+    .sort((first, second) => first - second);
   const overlapLength =
     artist.alignment && title.alignment
       ? getOverlapLength(artist.alignment.textRange, title.alignment.textRange)
       : 0;
+  // Where both fields claim the same text, as in a self-titled album, the
+  // weaker one still counts for a little.
   return (
-    Math.max(...scores, scores[0] + scores[1] - overlapLength * MATCH_SCORE) +
-    (name.hasCatalogNoHit ? CATALOG_NO_HIT_SCORE : 0)
+    high +
+    Math.max(low / 4, low - overlapLength * MATCH_SCORE * 1.5) +
+    name.pressingHitLength * MATCH_SCORE * 1.25
   );
 }
 
@@ -59,7 +75,7 @@ export async function explainShortlist(
 ): Promise<Explanation[]> {
   const matcher = createFieldMatcher(text);
   const shortlist = names
-    .map(name => ({name, score: estimateScore(matcher, name)}))
+    .map(name => ({name, score: estimateScore(text, matcher, name)}))
     .sort((first, second) => second.score - first.score)
     .slice(0, SHORTLIST_LENGTHS[text.kind])
     .map(({name}) => name);

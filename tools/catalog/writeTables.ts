@@ -62,11 +62,12 @@ const TOKEN_STATEMENTS = [
   "insert into name_tokens (name_tokens) values ('optimize')",
   'create virtual table temp.vocabulary using fts5vocab(main, name_tokens, row)',
   // The weight is the inverse document frequency, relative to a rare token's.
-  `insert into frequent_tokens
+  // The 1000 keeps the weights of a small catalog positive.
+  `with total as materialized (select count(*) + 1000.0 as size from names)
+    insert into frequent_tokens
     select term, doc,
-      round(${RARE_TOKEN_WEIGHT} * ln(name_total / doc) / ln(name_total / 2))
-    from vocabulary, (select count(*) + 1000.0 as name_total from names)
-    where doc > ${RARE_TOKEN_NAME_COUNT}`,
+      round(${RARE_TOKEN_WEIGHT} * ln(size / doc) / ln(size / 2))
+    from total, vocabulary where doc > ${RARE_TOKEN_NAME_COUNT}`,
   'drop table vocabulary',
 ];
 
@@ -75,18 +76,32 @@ async function* getTokenRows(
 ): AsyncGenerator<SqlValue[]> {
   for (let offset = 0; ; offset += NAME_PAGE_SIZE) {
     const rows = await connection.execute(
-      `select id, artist, title, printed_artists,
-        (select group_concat(catalog_nos, char(10)) from releases
-          where name_id = names.id)
-      from names where id > ? order by id limit ?`,
+      `select names.id, artist, title, printed_artists,
+        group_concat(catalog_nos, char(10)), group_concat(terms.text, char(10))
+      from names
+      join releases on name_id = names.id
+      left join terms on terms.id = labels_id
+      where names.id > ? group by names.id order by names.id limit ?`,
       [offset, NAME_PAGE_SIZE],
     );
     if (rows.length === 0) {
       return;
     }
-    for (const [id, artist, title, printedArtists, catalogNos] of rows) {
+    for (const [
+      id,
+      artist,
+      title,
+      printedArtists,
+      catalogNos,
+      labels,
+    ] of rows) {
       const fields = [`${artist}`, `${title}`, ...splitList(printedArtists)];
-      yield [id, getNameTokens(fields, splitList(catalogNos)).join(' ')];
+      const tokens = getNameTokens(
+        fields,
+        splitList(catalogNos),
+        splitList(labels),
+      );
+      yield [id, tokens.join(' ')];
     }
   }
 }

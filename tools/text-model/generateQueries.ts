@@ -13,7 +13,7 @@ import {
 import type {Random} from './random';
 
 /** The share of queries drawn by pressing, which favours reissued albums. */
-const BY_PRESSING_SHARE = 0.15;
+const BY_PRESSING_SHARE = 0.2;
 
 export interface GeneratedQuery {
   query: TextQuery;
