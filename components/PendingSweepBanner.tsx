@@ -10,7 +10,7 @@ import {Notice} from './Notice';
 
 const messages = defineScopedMessages('pendingSweep', {
   waiting:
-    '{count, plural, one {# spine} other {# spines}} from your last sweep {count, plural, one {is} other {are}} waiting',
+    'Unfinished sweep of {count, plural, one {# spine} other {# spines}}',
   review: 'Review',
 });
 

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {Image, View} from 'react-native';
 import {createStylesHook} from '../helpers/theme';
@@ -11,13 +11,25 @@ const messages = defineScopedMessages('spineImage', {
   missing: 'Photo not available',
 });
 
+/** That of the shortest photo. It applies until the file's size is known. */
+const DEFAULT_ASPECT_RATIO = 12;
+
 /** A spine photo as a horizontal strip that fills the parent's width. */
 export function SpineImage({relativePath}: {relativePath: string}) {
   const styles = useStyles();
   const {formatMessage} = useIntl();
   const uri = useServices().fileStore.getUri(relativePath);
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
   // Photos are not backed up, so a restored database can name missing files.
   const [missingUri, setMissingUri] = useState<string | null>(null);
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) => setAspectRatio(width / height),
+      () => setMissingUri(uri),
+    );
+  }, [uri]);
+
   if (missingUri === uri) {
     return (
       <View style={[styles.strip, styles.missing]}>
@@ -33,9 +45,7 @@ export function SpineImage({relativePath}: {relativePath: string}) {
         accessible
         aria-label={formatMessage(messages.photo)}
         source={{uri}}
-        resizeMode="contain"
-        onError={() => setMissingUri(uri)}
-        style={styles.image}
+        style={[styles.image, {aspectRatio}]}
       />
     </View>
   );
@@ -48,5 +58,5 @@ const useStyles = createStylesHook(theme => ({
     backgroundColor: theme.surfaceRaised,
   },
   missing: {paddingHorizontal: 12, paddingVertical: 6},
-  image: {width: '100%', height: 30},
+  image: {width: '100%'},
 }));

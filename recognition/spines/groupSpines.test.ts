@@ -79,6 +79,18 @@ describe('groupSpines', () => {
     expect(getTexts(lines)).toContain('BLUE MS 2');
   });
 
+  it('ignores the lean of a neighbour that stands at another angle', () => {
+    const lines = [
+      createLine('JESUS JONES', 100, 900, {slope: -0.03}),
+      createLine('REC 956', 100, 3400, {slope: -0.03}),
+      createLine('THE DAVE BRUBECK QUARTET AT STORYVILLE', 110, 900, {
+        slope: 0.03,
+      }),
+    ];
+
+    expect(getTexts(lines)).toContain('JESUS JONES REC 956');
+  });
+
   it('keeps one of two readings of the same print', () => {
     const lines = [
       createLine('PINK MOON', 100, 200),

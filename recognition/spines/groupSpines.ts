@@ -21,10 +21,12 @@ export interface Spine {
 // Distances are multiples of the text height. Adjacent spines cannot be closer
 // than 1, since their print would overlap.
 const MAX_AXIS_DISTANCE = 0.7;
-const MIN_RELIABLE_SLOPE_LENGTH = 8;
-/** The neighbours' lean has the weight of a line of this length. */
-const LEAN_PRIOR_LENGTH = 14;
-const LEAN_SAMPLE_COUNT = 5;
+/** The estimated lean has the weight of a line of this length. */
+const LEAN_PRIOR_LENGTH = 18;
+/** A neighbour's say in the lean falls by a factor of e over this distance. */
+const LEAN_DECAY_DISTANCE = 1.5;
+/** How far OCR can misplace a line's end, across the line. */
+const MAX_END_ERROR = 0.3;
 
 export function getAxisX({origin, slope}: SpineAxis, y: number): number {
   return origin.x + slope * (y - origin.y);
@@ -38,29 +40,40 @@ export function getBottom(line: VerticalLine): number {
   return line.center.y + line.length / 2;
 }
 
-/** Records lean together, so nearby long lines predict a short line's slope. */
-function estimateLean(line: VerticalLine, longLines: VerticalLine[]): number {
-  const getDistance = (other: VerticalLine) =>
-    Math.abs(
-      other.center.x +
-        other.slope * (line.center.y - other.center.y) -
-        line.center.x,
+/** Records lean together, so long lines nearby correct a short line's slope. */
+function estimateLean(
+  line: VerticalLine,
+  lines: readonly VerticalLine[],
+  textHeight: number,
+): number {
+  let weightSum = 0;
+  let slopeSum = 0;
+  for (const {center, slope, length} of lines) {
+    const distance = Math.abs(
+      getAxisX({origin: center, slope}, line.center.y) - line.center.x,
     );
-  const nearestSlopes = longLines
-    .map(other => ({slope: other.slope, distance: getDistance(other)}))
-    .sort((a, b) => a.distance - b.distance)
-    .slice(0, LEAN_SAMPLE_COUNT)
-    .map(({slope}) => slope);
-  return nearestSlopes.length > 0 ? getMedian(nearestSlopes) : line.slope;
+    const leansAlike =
+      Math.abs(slope - line.slope) * line.length <= MAX_END_ERROR * textHeight;
+    const weight = leansAlike
+      ? length ** 3 * Math.exp(-distance / (LEAN_DECAY_DISTANCE * textHeight))
+      : 0;
+    weightSum += weight;
+    slopeSum += weight * slope;
+  }
+  return slopeSum / weightSum;
 }
 
 /** Least squares through the end points of `lines`, with `lean` as a prior. */
-function fitAxis(lines: VerticalLine[], lean: number): SpineAxis {
+function fitAxis(
+  lines: VerticalLine[],
+  lean: number,
+  textHeight: number,
+): SpineAxis {
   const origin = {
     x: getSum(lines, line => line.center.x) / lines.length,
     y: getSum(lines, line => line.center.y) / lines.length,
   };
-  let variance = (LEAN_PRIOR_LENGTH * lines[0].thickness) ** 2 / 4;
+  let variance = (LEAN_PRIOR_LENGTH * textHeight) ** 2 / 4;
   let covariance = lean * variance;
   for (const {center, length, slope} of lines) {
     const deltaY = center.y - origin.y;
@@ -90,19 +103,17 @@ function isSamePrint(a: VerticalLine, b: VerticalLine): boolean {
  * enough to reach a catalogue number at the far end of a leaning spine.
  */
 export function groupSpines(lines: readonly VerticalLine[]): Spine[] {
-  const longLines = lines.filter(
-    line => line.length >= MIN_RELIABLE_SLOPE_LENGTH * line.thickness,
-  );
+  const textHeight = getMedian(lines.map(line => line.thickness));
   const groups: (Spine & {lean: number})[] = [];
   for (const line of [...lines].sort((a, b) => b.length - a.length)) {
     const nearest = findMaxBy(groups, group => -getAxisDistance(group, line));
     if (!nearest || getAxisDistance(nearest, line) > MAX_AXIS_DISTANCE) {
-      const lean = estimateLean(line, longLines);
-      const axis = fitAxis([line], lean);
+      const lean = estimateLean(line, lines, textHeight);
+      const axis = fitAxis([line], lean, textHeight);
       groups.push({lines: [line], axis, thickness: line.thickness, lean});
     } else if (!nearest.lines.some(member => isSamePrint(member, line))) {
       nearest.lines.push(line);
-      nearest.axis = fitAxis(nearest.lines, nearest.lean);
+      nearest.axis = fitAxis(nearest.lines, nearest.lean, textHeight);
     }
   }
   return groups;

@@ -3,7 +3,7 @@ import {getAxisX, getBottom, getTop, type Spine} from './groupSpines';
 
 // In text heights.
 const MAX_OUTLINE_WIDTH = 2.4;
-const OUTLINE_MARGIN = 2;
+const OUTLINE_MARGIN = 4;
 
 /**
  * Estimates the outline of each of `spines`, which are sorted by x. OCR finds

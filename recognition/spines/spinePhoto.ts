@@ -5,7 +5,7 @@ import type {TextDirection} from './verticalLines';
 // Lengths are multiples of the text height.
 const PHOTO_THICKNESS = 2.2;
 const PHOTO_MARGIN = 1;
-const MIN_PHOTO_LENGTH = 22;
+const MIN_PHOTO_LENGTH = 12 * PHOTO_THICKNESS;
 /** Print further than this from the rest would make the photo too thin to read. */
 const MAX_PRINT_GAP = 8;
 const SHARPNESS_PATCH_LENGTH = 3;
@@ -56,7 +56,13 @@ export function getPhotoView(
     bottom - top + 2 * PHOTO_MARGIN * spine.thickness,
     MIN_PHOTO_LENGTH * spine.thickness,
   );
-  const y = (top + bottom) / 2;
+  // Short print is padded towards the frame's middle, away from the spine's end.
+  const slack = (length - (bottom - top)) / 2 - PHOTO_MARGIN * spine.thickness;
+  const printY = (top + bottom) / 2;
+  const y = Math.min(
+    Math.max(frame.height / 2, printY - slack),
+    printY + slack,
+  );
   const region = getCenteredRegion(
     {x: getAxisX(spine.axis, y), y},
     {width: thickness + Math.abs(slope) * length, height: length},

@@ -22,7 +22,7 @@ export function findMaxBy<Item>(
   return maxItem;
 }
 
-/** `values` must not be empty. An even count gives the upper middle value. */
+/** An even count gives the upper middle value, and no values give 0. */
 export function getMedian(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1];
+  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
 }

@@ -176,5 +176,5 @@ const styles = StyleSheet.create({
     paddingBottom: 7,
   },
   action: {flexGrow: 1, minWidth: 96},
-  status: {flexGrow: 1},
+  status: {flex: 1, minWidth: 96},
 });

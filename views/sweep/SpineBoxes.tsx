@@ -7,18 +7,21 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, {Polygon} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {mapFramePointToView} from '../../components/camera/frameToView';
 import {useTheme, type ColorName} from '../../helpers/theme';
 import type {Point, Size} from '../../recognition/frame';
 import type {SpineStatus} from '../../sweep/captureRecorder';
-import type {SweepProgress} from '../../sweep/sweepSession';
+import type {SpineBox, SweepProgress} from '../../sweep/sweepSession';
 
 const STATUS_COLORS: Record<SpineStatus, ColorName> = {
   pending: 'textMuted',
   matched: 'owned',
   unsure: 'wanted',
 };
+
+/** More boxes than this are only a few points wide, and get thin strokes. */
+const MAX_WIDE_BOX_COUNT = 20;
 
 interface SpineBoxesProps {
   progress: SweepProgress;
@@ -36,6 +39,17 @@ export function SpineBoxes({progress, viewSize}: SpineBoxesProps) {
     mapFramePointToView(point, frameSize, viewSize);
   const frameWidth =
     mapPoint({x: frameSize.width, y: 0}).x - mapPoint({x: 0, y: 0}).x;
+  const getPath = (pathBoxes: SpineBox[]) =>
+    pathBoxes
+      .map(
+        ({outline}) =>
+          `M${outline
+            .map(mapPoint)
+            .map(({x, y}) => `${x} ${y}`)
+            .join('L')}Z`,
+      )
+      .join('');
+  const strokeWidth = boxes.length > MAX_WIDE_BOX_COUNT ? 1 : 2;
   const pointsPerMs = (-velocity * frameWidth) / 1000;
 
   const translateX = useSharedValue(0);
@@ -58,17 +72,21 @@ export function SpineBoxes({progress, viewSize}: SpineBoxesProps) {
   return (
     <Animated.View aria-hidden style={[styles.boxes, motionStyle]}>
       <Svg width={viewSize.width} height={viewSize.height}>
-        {boxes.map(({trackId, outline, status}) => (
-          <Polygon
-            key={trackId}
-            testID={`spine-box-${status}`}
-            points={outline
-              .map(mapPoint)
-              .map(({x, y}) => `${x},${y}`)
-              .join(' ')}
+        {/* A dark edge keeps the colours visible on light spines. */}
+        <Path
+          d={getPath(boxes)}
+          fill="none"
+          stroke={theme.scrim}
+          strokeWidth={2 * strokeWidth}
+          strokeLinejoin="round"
+        />
+        {Object.entries(STATUS_COLORS).map(([status, color]) => (
+          <Path
+            key={status}
+            d={getPath(boxes.filter(box => box.status === status))}
             fill="none"
-            stroke={theme[STATUS_COLORS[status]]}
-            strokeWidth={boxes.length > 20 ? 1 : 2}
+            stroke={theme[color]}
+            strokeWidth={strokeWidth}
             strokeLinejoin="round"
           />
         ))}

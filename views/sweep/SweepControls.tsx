@@ -50,7 +50,10 @@ export function SweepControls({
         <SpeedWarning />
       ) : (
         <View style={styles.pill}>
-          <AppText align="center" style={styles.hint}>
+          <AppText
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.hint}>
             {formatMessage(isStopping ? messages.finishingHint : sweepingHint)}
           </AppText>
         </View>

@@ -3,7 +3,7 @@ import type {Preview} from '../preview';
 const SPINE_COUNTS = {short: 8, long: 40};
 
 /** A worn spine, and one that the catalog lacks, to give Review unsure entries. */
-const DIFFICULT_SPINES = [['JON MITC'], ['THE GARDEN SHED TAPES']];
+const DIFFICULT_SPINES = [['JONI MITCHELL'], ['THE GARDEN SHED TAPES']];
 
 export function ShelfControls({preview}: {preview: Preview}) {
   const getSpinePieces = (spineCount: number) =>
