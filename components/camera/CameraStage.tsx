@@ -18,13 +18,19 @@ interface CameraStageProps extends Omit<
 > {
   /** Draws over the picture, only while the camera is running. */
   renderOverlay: (viewSize: Size) => ReactNode;
+  /** For controls outside the stage that are useless without a picture. */
+  onRunningChange?: (isRunning: boolean) => void;
 }
 
 /**
  * Fills its parent with the live camera, or with the reason it cannot run. The
  * camera runs, and the screen stays on, only while this screen is in front.
  */
-export function CameraStage({renderOverlay, ...viewProps}: CameraStageProps) {
+export function CameraStage({
+  renderOverlay,
+  onRunningChange,
+  ...viewProps
+}: CameraStageProps) {
   const {formatMessage} = useIntl();
   const {camera, keepAwake, links} = useServices();
   const permission = useCameraPermission();
@@ -32,7 +38,9 @@ export function CameraStage({renderOverlay, ...viewProps}: CameraStageProps) {
   const isActive = useScreenState().isFocused && isAppActive;
   const [hasFailed, setHasFailed] = useState(false);
   const [viewSize, setViewSize] = useState<Size | null>(null);
+  const isRunning = permission === 'granted' && !hasFailed;
 
+  useEffect(() => onRunningChange?.(isRunning), [isRunning, onRunningChange]);
   useEffect(
     () => (isActive ? keepAwake.acquire() : undefined),
     [isActive, keepAwake],
@@ -64,7 +72,7 @@ export function CameraStage({renderOverlay, ...viewProps}: CameraStageProps) {
           />
         </EmptyState>
       )}
-      {permission === 'granted' && !hasFailed && (
+      {isRunning && (
         <>
           <camera.View
             {...viewProps}

@@ -69,8 +69,10 @@ test('Dig by label', async ({phone}) => {
   );
   await startDig(phone, 'Label');
   await phone.showSample('label', wantedWeezer);
-  await phone.screen.getByText('Check these').waitFor();
+  await phone.screen.getByText('Is it one of these?').waitFor();
   await captureScreen(phone.page, 'dig-unsure');
+  await nameSleeve(phone, 'Label', findBarcodedRelease('Blue'));
+  await captureScreen(phone.page, 'dig-check-these');
 });
 
 test('Dig by typing', async ({phone}) => {

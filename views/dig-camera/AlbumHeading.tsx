@@ -24,12 +24,7 @@ export function AlbumHeading({
     formatMessage(messages.uncheckedCopy);
   const detailLines = [
     isPressingConfirmed &&
-      joinDetails(
-        release.label,
-        release.catalogNo,
-        release.year,
-        release.country,
-      ),
+      joinDetails(release.catalogNo, release.year, release.country),
     ...ownedCopies.map(copy =>
       formatMessage(messages.yourCopy, {details: describeCopy(copy)}),
     ),

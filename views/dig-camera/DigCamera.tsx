@@ -33,9 +33,11 @@ export function DigCamera({digId}: RouteProps['DigCamera']) {
     store.getState,
   );
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isCameraRunning, setIsCameraRunning] = useState(false);
   const [isTypingDigits, setIsTypingDigits] = useState(false);
   const endDig = useEndDig(controller, digId);
   const latestCard = nextCard ?? card;
+  const waitingChecks = checks.filter(check => check.itemId !== card?.itemId);
   useCardAnnouncement(latestCard);
 
   useEffect(() => {
@@ -56,6 +58,7 @@ export function DigCamera({digId}: RouteProps['DigCamera']) {
             <CameraStage
               profile={mode}
               isTorchOn={isTorchOn}
+              onRunningChange={setIsCameraRunning}
               onFrame={
                 mode === 'barcode'
                   ? undefined
@@ -88,23 +91,24 @@ export function DigCamera({digId}: RouteProps['DigCamera']) {
             digId={digId}
             onEnd={endDig}
             trailing={
-              mode !== 'typed' && (
+              mode !== 'typed' &&
+              isCameraRunning && (
                 <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
               )
             }
           />
           {mode === 'typed' && (
-            <TypePanel isNumeric={isTypingDigits} hasCard={card !== null} />
+            <TypePanel isNumeric={isTypingDigits} card={card} />
           )}
           <View style={styles.dock}>
-            {checks.length > 0 && (
+            {waitingChecks.length > 0 && (
               <ChecksStrip
-                checks={checks}
+                checks={waitingChecks}
                 onSelect={check => controller.openCheck(check)}
               />
             )}
             {card !== null && <CardSlot card={card} nextCard={nextCard} />}
-            {card === null && mode !== 'typed' && (
+            {card === null && mode !== 'typed' && isCameraRunning && (
               <ModeHint
                 mode={mode}
                 onTypeDigits={() => selectMode('typed', true)}

@@ -7,12 +7,18 @@ import {Notice} from '../../components/Notice';
 import {ReleaseRow} from '../../components/ReleaseRow';
 import {useToast} from '../../components/useToast';
 import type {MissCard} from '../../dig/types';
+import {joinDetails} from '../../helpers/format';
 import {GUTTER} from '../../helpers/theme';
-import {getAlbumKey} from '../../recognition/release';
+import {getAlbumNameKey} from '../../identification/ownership';
+import {getAlbumKey, type ReleaseFields} from '../../recognition/release';
 import {messages} from './messages';
 import {getMissTitle} from './useCardAnnouncement';
 import {useDigController} from './useDigController';
 import {useLookCloser} from './useLookCloser';
+
+function describeRelease({label, catalogNo, format}: ReleaseFields): string {
+  return joinDetails(label, catalogNo, format);
+}
 
 export function MissCardView({card}: {card: MissCard}) {
   const intl = useIntl();
@@ -22,6 +28,8 @@ export function MissCardView({card}: {card: MissCard}) {
   const {isBusy, problem, lookCloser} = useLookCloser(card);
   const {candidates, method, photo} = card;
   const hasCandidates = candidates.length > 0;
+  const hasNamesakes =
+    new Set(candidates.map(getAlbumNameKey)).size < candidates.length;
   const buttonProps = {
     isCompact: true,
     variant: 'secondary',
@@ -47,6 +55,9 @@ export function MissCardView({card}: {card: MissCard}) {
           <ReleaseRow
             key={getAlbumKey(candidate.release)}
             release={candidate.release}
+            details={
+              hasNamesakes ? describeRelease(candidate.release) : undefined
+            }
             badge={<OutcomeChip outcome={candidate.outcome} />}
             onPress={() =>
               runAction(() => controller.pickCandidate(card, candidate))

@@ -6,16 +6,18 @@ import {SearchInput} from '../../components/forms/SearchInput';
 import {messages as componentMessages} from '../../components/messages';
 import {useAlbumSearch} from '../../components/useAlbumSearch';
 import {useToast} from '../../components/useToast';
+import type {DigCard} from '../../dig/types';
 import {GUTTER} from '../../helpers/theme';
 import type {AlbumCandidate} from '../../identification/types';
+import {ResultArt} from './ResultArt';
 import {useDigController} from './useDigController';
 
 interface TypePanelProps {
   isNumeric: boolean;
-  hasCard: boolean;
+  card: DigCard | null;
 }
 
-export function TypePanel({isNumeric, hasCard}: TypePanelProps) {
+export function TypePanel({isNumeric, card}: TypePanelProps) {
   const {formatMessage} = useIntl();
   const controller = useDigController();
   const {runAction} = useToast();
@@ -46,7 +48,10 @@ export function TypePanel({isNumeric, hasCard}: TypePanelProps) {
           onSubmitEditing={() => runAction(() => controller.submitText(text))}
         />
       </View>
-      {!hasCard && (
+      {card?.kind === 'result' && (
+        <ResultArt release={card.candidate.release} />
+      )}
+      {card === null && (
         <AlbumSearchResults search={search} onSelect={selectAlbum} />
       )}
     </View>
