@@ -1,7 +1,12 @@
 import {createTestDatabase} from '../dev/testing/testDatabase';
 import {addTestRecords} from '../dev/testing/testRecords';
 import {deleteRecord} from './records';
-import {countRecords, listRecords, RECORD_SORTS} from './recordsList';
+import {
+  countRecords,
+  getRecordPage,
+  listRecords,
+  RECORD_SORTS,
+} from './recordsList';
 
 const FIRST_PAGE = {status: 'owned', sort: 'title', offset: 0, limit: 50};
 
@@ -113,5 +118,27 @@ describe('searching', () => {
     expect(
       await countRecords(database.reader, {status: 'owned', searchQuery: 'p'}),
     ).toBe(2);
+  });
+});
+
+describe('paging', () => {
+  const listing = {status: 'owned', sort: 'recent', searchQuery: 'moon'};
+
+  beforeEach(() =>
+    addTestRecords(database, {title: 'Blue'}, ...Array(70).fill({})),
+  );
+
+  it('counts the matches beyond the first page', async () => {
+    expect(await getRecordPage(database.reader, listing, 0)).toMatchObject({
+      nextOffset: 60,
+      counts: {totalCount: 71, matchCount: 70},
+    });
+  });
+
+  it('ends at a short page', async () => {
+    const page = await getRecordPage(database.reader, listing, 60);
+
+    expect(page.records).toHaveLength(10);
+    expect(page.nextOffset).toBeNull();
   });
 });

@@ -98,26 +98,30 @@ export function listRecords(
     .offset(page.offset);
 }
 
-async function getCounts(queries: Queries, filter: RecordFilter) {
-  const totalCount = await countRecords(queries, {status: filter.status});
-  const matchCount = filter.searchQuery
-    ? await countRecords(queries, filter)
-    : totalCount;
-  return {totalCount, matchCount};
-}
-
 export async function getRecordPage(
   queries: Queries,
   listing: RecordListing,
   offset: number,
 ): Promise<RecordPage> {
-  const counts = offset === 0 ? await getCounts(queries, listing) : undefined;
-  // A known count ends the index scan at the last match.
-  const limit = Math.min(PAGE_SIZE, counts?.matchCount ?? PAGE_SIZE);
-  const pageRecords = await listRecords(queries, {...listing, offset, limit});
-  return {
+  const pageRecords = await listRecords(queries, {
+    ...listing,
+    offset,
+    limit: PAGE_SIZE,
+  });
+  const isLastPage = pageRecords.length < PAGE_SIZE;
+  const page = {
     records: pageRecords,
-    nextOffset: pageRecords.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
-    counts,
+    nextOffset: isLastPage ? null : offset + PAGE_SIZE,
   };
+  if (offset > 0) {
+    return page;
+  }
+  // A short first page has already scanned every record, so it is the count.
+  const matchCount = isLastPage
+    ? pageRecords.length
+    : await countRecords(queries, listing);
+  const totalCount = listing.searchQuery
+    ? await countRecords(queries, {status: listing.status})
+    : matchCount;
+  return {...page, counts: {totalCount, matchCount}};
 }

@@ -45,9 +45,10 @@ export const records = sqliteTable(
     index('records_master_id').on(table.masterId),
     index('records_barcode').on(table.barcode),
     index('records_name_key').on(table.nameKey),
-    // One index for each sort order, and one that covers counts and searches.
+    // One index for each sort order. Each ends with `searchText`, so a search
+    // reads only the rows that match.
     index('records_by_added')
-      .on(table.status, table.createdAt, table.id)
+      .on(table.status, table.createdAt, table.id, table.searchText)
       .where(isLive),
     index('records_by_artist')
       .on(
@@ -56,15 +57,27 @@ export const records = sqliteTable(
         table.year,
         table.titleSortKey,
         table.id,
+        table.searchText,
       )
       .where(isLive),
     index('records_by_title')
-      .on(table.status, table.titleSortKey, table.artistSortKey, table.id)
+      .on(
+        table.status,
+        table.titleSortKey,
+        table.artistSortKey,
+        table.id,
+        table.searchText,
+      )
       .where(isLive),
     index('records_by_year')
-      .on(table.status, sql`year desc`, table.artistSortKey, table.id)
+      .on(
+        table.status,
+        sql`year desc`,
+        table.artistSortKey,
+        table.id,
+        table.searchText,
+      )
       .where(isLive),
-    index('records_search').on(table.status, table.deletedAt, table.searchText),
   ],
 );
 
