@@ -2,7 +2,7 @@ import {Component, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {commonMessages} from '../i18n/commonMessages';
 import {defineScopedMessages} from '../i18n/messages';
-import {useScreenState} from '../services/navigator';
+import {useNavigator} from '../services/navigator';
 import {useRuntime} from '../store/runtime';
 import {recordCrash} from '../sync/crashReports';
 import {Button} from './Button';
@@ -15,9 +15,14 @@ const messages = defineScopedMessages('errorBoundary', {
   body: 'This screen hit a problem, but your records are safe. Riffle sends us a report with nothing from your shelf in it.',
 });
 
-function RecoveryScreen({onRetry}: {onRetry: () => void}) {
+interface RecoveryScreenProps {
+  isTabRoot?: boolean;
+  onRetry: () => void;
+}
+
+function RecoveryScreen({isTabRoot, onRetry}: RecoveryScreenProps) {
   const {formatMessage} = useIntl();
-  const {navigator, hasTabBar} = useScreenState();
+  const navigator = useNavigator();
   return (
     <Screen>
       <EmptyState
@@ -25,7 +30,7 @@ function RecoveryScreen({onRetry}: {onRetry: () => void}) {
         title={formatMessage(messages.title)}
         body={formatMessage(messages.body)}>
         <Button label={formatMessage(commonMessages.retry)} onPress={onRetry} />
-        {!hasTabBar && (
+        {!isTabRoot && (
           <Button
             variant="secondary"
             label={formatMessage(commonMessages.close)}
@@ -37,9 +42,14 @@ function RecoveryScreen({onRetry}: {onRetry: () => void}) {
   );
 }
 
-interface BoundaryProps {
-  onError: (error: unknown) => void;
+interface ErrorBoundaryProps {
+  /** The first screen of a tab cannot be closed. */
+  isTabRoot?: boolean;
   children: ReactNode;
+}
+
+interface BoundaryProps extends ErrorBoundaryProps {
+  onError: (error: unknown) => void;
 }
 
 class Boundary extends Component<BoundaryProps, {hasError: boolean}> {
@@ -55,7 +65,10 @@ class Boundary extends Component<BoundaryProps, {hasError: boolean}> {
 
   override render() {
     return this.state.hasError ? (
-      <RecoveryScreen onRetry={() => this.setState({hasError: false})} />
+      <RecoveryScreen
+        isTabRoot={this.props.isTabRoot}
+        onRetry={() => this.setState({hasError: false})}
+      />
     ) : (
       this.props.children
     );
@@ -63,11 +76,12 @@ class Boundary extends Component<BoundaryProps, {hasError: boolean}> {
 }
 
 /** Reports a screen's render error and shows a recovery screen instead. */
-export function ErrorBoundary({children}: {children: ReactNode}) {
+export function ErrorBoundary(props: ErrorBoundaryProps) {
   const runtime = useRuntime();
   return (
-    <Boundary onError={error => recordCrash(runtime, error, 'render')}>
-      {children}
-    </Boundary>
+    <Boundary
+      {...props}
+      onError={error => recordCrash(runtime, error, 'render')}
+    />
   );
 }

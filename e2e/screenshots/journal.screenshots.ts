@@ -28,10 +28,7 @@ test('dig detail', async ({phone}) => {
   await phone.loadSampleData();
   await phone.pressButton(/Saturday fair/);
   await captureScreen(phone.page, 'dig-detail');
-  await phone
-    .getButton(/Owned$/)
-    .first()
-    .click();
+  await phone.getButton(/New$/).first().click();
   await captureScreen(phone.page, 'dig-detail-item-actions');
   await phone.pressSheetButton('Cancel');
   await phone.pressButton('Delete dig');

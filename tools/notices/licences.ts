@@ -28,9 +28,10 @@ function readManifest(directory: string): Manifest {
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
 }
 
-/** Joins hard-wrapped lines, so that the text reflows on a narrow screen. */
+/** Drops ruled lines and joins hard-wrapped ones, so that the text reflows on a narrow screen. */
 function readLicenceText(file: string): string {
   return readFileSync(file, 'utf8')
+    .replace(/^\s*[-=*]{5,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))

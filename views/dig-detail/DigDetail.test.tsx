@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getDig} from '../../database/digs';
+import {records} from '../../database/schema/records';
 import {pressSheetButton, renderScreen} from '../../dev/testing/renderScreen';
 import {addTestDig} from '../../dev/testing/testDigs';
 import {createTestRuntime} from '../../dev/testing/testRuntime';
@@ -75,6 +76,29 @@ it('clears a listen-later item and keeps its sleeve', async () => {
 
   expect(screen.queryByText('Listen later')).toBeNull();
   expect(screen.getByText('Ege Bamyasi')).toBeOnTheScreen();
+});
+
+it('adds a new sleeve to the wantlist', async () => {
+  const {runtime} = await renderDig();
+
+  fireEvent.press(screen.getByText('Ege Bamyasi'));
+  await pressSheetButton('Add to wantlist');
+
+  expect(await runtime.database.reader.select().from(records)).toMatchObject([
+    {title: 'Ege Bamyasi', status: 'wanted'},
+  ]);
+});
+
+it('opens a sleeve in a streaming service', async () => {
+  const {runtime} = await renderDig();
+
+  fireEvent.press(screen.getByText('Ege Bamyasi'));
+  await pressSheetButton('Open in…');
+  await pressSheetButton('Tidal');
+
+  expect(runtime.services.links.openedUrls).toEqual([
+    'https://tidal.com/search?q=Can%20Ege%20Bamyasi',
+  ]);
 });
 
 it('locks an open dig when a newer one arrives by sync', async () => {

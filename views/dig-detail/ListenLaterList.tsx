@@ -3,17 +3,19 @@ import {View} from 'react-native';
 import {DigItemRow} from '../../components/DigItemRow';
 import {PreviewButton} from '../../components/media/PreviewButton';
 import {PreviewCredit} from '../../components/media/PreviewCredit';
+import {Notice} from '../../components/Notice';
 import {SectionTitle} from '../../components/SectionTitle';
 import type {DigItem} from '../../database/schema/digs';
+import {selectIsOnline} from '../../store/connectivity';
+import {useAppSelector} from '../../store/store';
+import {getItemRelease} from './itemRelease';
 import {messages} from './messages';
 import {useDigItemActions} from './useDigItemActions';
-
-/** A dig item keeps the album's name, not the pressing's details. */
-const NO_PRESSING = {label: null, catalogNo: null, format: null, country: null};
 
 export function ListenLaterList({items}: {items: DigItem[]}) {
   const {formatMessage} = useIntl();
   const openItemActions = useDigItemActions();
+  const isOnline = useAppSelector(selectIsOnline);
   if (items.length === 0) {
     return null;
   }
@@ -21,7 +23,7 @@ export function ListenLaterList({items}: {items: DigItem[]}) {
     <View>
       <SectionTitle>{formatMessage(messages.listenLater)}</SectionTitle>
       {items.map(item => {
-        const release = {...item, ...NO_PRESSING};
+        const release = getItemRelease(item);
         return (
           <View key={item.id}>
             <DigItemRow
@@ -29,10 +31,16 @@ export function ListenLaterList({items}: {items: DigItem[]}) {
               trailing={<PreviewButton release={release} variant="secondary" />}
               onPress={() => openItemActions(item)}
             />
-            <PreviewCredit release={release} />
+            {isOnline && <PreviewCredit release={release} />}
           </View>
         );
       })}
+      {!isOnline && (
+        <Notice
+          icon="disconnect"
+          message={formatMessage(messages.previewsOffline)}
+        />
+      )}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import {DigItemRow} from '../../components/DigItemRow';
 import {DigStats} from '../../components/DigStats';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
+import {DiscogsCredit} from '../../components/media/DiscogsCredit';
 import {Screen} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
 import type {OpenDigDetail} from '../../database/journal';
@@ -63,6 +64,7 @@ export function OpenDig({
         data={items}
         keyExtractor={item => item.id}
         ListHeaderComponent={overview}
+        ListFooterComponent={<DiscogsCredit />}
         renderItem={({item}) => (
           <DigItemRow item={item} onPress={() => openItemActions(item)} />
         )}

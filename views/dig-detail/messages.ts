@@ -16,6 +16,9 @@ export const messages = defineScopedMessages('digDetail', {
   deleteBody:
     'Its sleeves and notes go too, and this can’t be undone. Your shelf and wantlist stay as they are.',
   deleted: 'Dig deleted',
+  previewsOffline: 'Previews need a connection',
+  addToWantlist: 'Add to wantlist',
+  openIn: 'Open in…',
   sleeveTitle: 'This sleeve',
   addNote: 'Add a note',
   editNote: 'Edit note',

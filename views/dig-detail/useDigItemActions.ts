@@ -3,7 +3,10 @@ import {useDialogs, type Choice} from '../../components/dialogs/dialogs';
 import {useToast} from '../../components/useToast';
 import {MAX_NOTE_LENGTH, updateDigItem} from '../../database/digs';
 import type {DigItem} from '../../database/schema/digs';
-import {useDatabase} from '../../database/useLiveQuery';
+import {useRuntime} from '../../store/runtime';
+import {getServiceLinks} from '../record-detail/serviceLinks';
+import {useAddToWantlist} from '../wantlist/useAddToWantlist';
+import {getItemRelease} from './itemRelease';
 import {messages} from './messages';
 
 type ItemAction = (item: DigItem) => Promise<void>;
@@ -11,7 +14,8 @@ type ItemAction = (item: DigItem) => Promise<void>;
 /** Returns a function that opens the action sheet of a dig item. */
 export function useDigItemActions(): ItemAction {
   const {formatMessage} = useIntl();
-  const database = useDatabase();
+  const {catalog, database, services} = useRuntime();
+  const addToWantlist = useAddToWantlist();
   const {chooseOption, promptForText} = useDialogs();
   const {runAction, showUndoToast} = useToast();
 
@@ -43,32 +47,72 @@ export function useDigItemActions(): ItemAction {
     }
   }
 
-  return async item => {
+  async function addItemToWantlist(item: DigItem) {
+    const [release] = await catalog.getReleases(
+      item.releaseId === null ? [] : [item.releaseId],
+    );
+    await addToWantlist(release ?? getItemRelease(item));
+  }
+
+  async function openInService(item: DigItem) {
+    const url = await chooseOption({
+      title: formatMessage(messages.openIn),
+      choices: getServiceLinks(item, null).map(link => ({
+        value: link.url,
+        label: link.service,
+      })),
+    });
+    if (url !== null) {
+      await services.links.openUrl(url);
+    }
+  }
+
+  function listChoices({
+    outcome,
+    listenLater,
+    note,
+  }: DigItem): Choice<ItemAction>[] {
     const noteChoice: Choice<ItemAction> = {
       value: editNote,
       icon: 'edit',
       label: formatMessage(
-        item.note === null ? messages.addNote : messages.editNote,
+        note === null ? messages.addNote : messages.editNote,
       ),
     };
-    const listenLaterChoice: Choice<ItemAction> = {
-      value: toggleListenLater,
-      icon: item.listenLater ? 'check' : 'clock-circle',
-      label: formatMessage(
-        item.listenLater
-          ? messages.removeFromListenLater
-          : messages.addToListenLater,
-      ),
+    if (outcome === 'unknown') {
+      return [noteChoice];
+    }
+    const wantlistChoice: Choice<ItemAction> = {
+      value: addItemToWantlist,
+      icon: 'heart',
+      label: formatMessage(messages.addToWantlist),
     };
-    const action = await chooseOption(
+    return [
+      {
+        value: toggleListenLater,
+        icon: listenLater ? 'check' : 'clock-circle',
+        label: formatMessage(
+          listenLater
+            ? messages.removeFromListenLater
+            : messages.addToListenLater,
+        ),
+      },
+      ...(outcome === 'new' ? [wantlistChoice] : []),
+      noteChoice,
+      {
+        value: openInService,
+        icon: 'customer-service',
+        label: formatMessage(messages.openIn),
+      },
+    ];
+  }
+
+  return async item => {
+    const heading =
       item.outcome === 'unknown'
-        ? {title: formatMessage(messages.sleeveTitle), choices: [noteChoice]}
-        : {
-            title: item.title,
-            body: item.artist,
-            choices: [listenLaterChoice, noteChoice],
-          },
-    );
+        ? {title: formatMessage(messages.sleeveTitle)}
+        : {title: item.title, body: item.artist};
+    const action = await chooseOption({...heading, choices: listChoices(item)});
     if (action !== null) {
       await runAction(() => action(item));
     }

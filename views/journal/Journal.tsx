@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
+import {DiscogsCredit} from '../../components/media/DiscogsCredit';
 import {Screen} from '../../components/Screen';
 import {SkeletonRows} from '../../components/Skeleton';
 import {Touchable} from '../../components/Touchable';
@@ -93,7 +94,10 @@ function JournalContent() {
         );
       }}
       ListFooterComponent={
-        entries.some(entry => entry.status === 'locked') ? UnlockLink : null
+        <>
+          {entries.some(entry => entry.status === 'locked') && <UnlockLink />}
+          <DiscogsCredit />
+        </>
       }
       // By default the list would keep its position, hiding a new dig above it.
       maintainVisibleContentPosition={{disabled: true}}

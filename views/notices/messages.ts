@@ -10,7 +10,7 @@ export const messages = defineScopedMessages('notices', {
     'Song previews are provided courtesy of iTunes. They are streamed, never saved.',
   enginesTitle: 'On your phone',
   enginesBody:
-    'Text and barcodes are read with Google’s ML Kit, under the ML Kit Terms of Service. Covers are recognised with LiteRT (Apache 2.0). Your records are kept in SQLite (public domain) with sqlite-vec (MIT).',
+    'Text and barcodes are read with Google’s ML Kit, under the ML Kit Terms of Service. Covers are recognised with LiteRT and a model derived from MediaPipe’s MobileNetV2, both by Google (Apache 2.0). Your records are kept in SQLite (public domain) with sqlite-vec (MIT).',
   licences: 'Open-source licences',
   licenceWithoutText: 'Distributed under the {type} licence.',
 });

@@ -1,6 +1,11 @@
 import {useEffect, useRef} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Disc} from '../../components/cover/Disc';
@@ -22,20 +27,31 @@ import {messages} from './messages';
 import {PlanPicker} from './PlanPicker';
 import {STORE_URLS} from './storeUrls';
 import {usePurchase, type PurchaseNotice} from './usePurchase';
+import {useRestore} from './useRestore';
 
 /** Below this window height, the disc would push the plans out of view. */
 const MIN_HEIGHT_FOR_DISC = 760;
 
-const NOTICE_PROPS: Record<
-  PurchaseNotice,
-  {icon: IconName; isError?: boolean}
-> = {
-  pending: {icon: 'clock-circle'},
-  cancelled: {icon: 'info-circle'},
-  nothingToRestore: {icon: 'info-circle'},
-  failed: {icon: 'warning', isError: true},
-  restoreFailed: {icon: 'warning', isError: true},
+const NOTICE_ICONS: Record<PurchaseNotice, IconName> = {
+  pending: 'clock-circle',
+  cancelled: 'info-circle',
+  failed: 'warning',
 };
+
+function PurchaseNoticeLine({notice}: {notice: PurchaseNotice}) {
+  const message = useIntl().formatMessage(messages[notice]);
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(message),
+    [message],
+  );
+  return (
+    <Notice
+      icon={NOTICE_ICONS[notice]}
+      isError={notice === 'failed'}
+      message={message}
+    />
+  );
+}
 
 function LegalLinks() {
   const {formatMessage} = useIntl();
@@ -66,7 +82,9 @@ function OfferScreen({feature}: {feature?: PremiumFeature}) {
   const {formatMessage} = useIntl();
   const runtime = useRuntime();
   const {height} = useWindowDimensions();
-  const {activity, notice, purchasePlan, restorePlan} = usePurchase();
+  const {isPurchasing, notice, purchasePlan} = usePurchase();
+  const {isRestoring, restorePlan} = useRestore();
+  const isBusy = isPurchasing || isRestoring;
   useEffect(() => {
     void recordUsageEvent(runtime, 'paywallOpened');
   }, [runtime]);
@@ -76,8 +94,8 @@ function OfferScreen({feature}: {feature?: PremiumFeature}) {
       isCompact
       variant="text"
       label={formatMessage(messages.restore)}
-      isBusy={activity === 'restoring'}
-      isDisabled={activity !== null}
+      isBusy={isRestoring}
+      isDisabled={isBusy}
       onPress={restorePlan}
     />
   );
@@ -87,11 +105,7 @@ function OfferScreen({feature}: {feature?: PremiumFeature}) {
       header={<Header kind="close" actions={restoreButton} />}>
       <View style={styles.hero}>
         {height >= MIN_HEIGHT_FOR_DISC && (
-          <Disc
-            size={notice === null ? 116 : 64}
-            labelColor="wanted"
-            isSpinning={activity !== null}
-          />
+          <Disc size={116} labelColor="wanted" isSpinning={isBusy} />
         )}
         <AppText variant="title" role="heading" align="center">
           {formatMessage(messages.title)}
@@ -99,16 +113,9 @@ function OfferScreen({feature}: {feature?: PremiumFeature}) {
       </View>
       <FeatureList firstFeature={feature} />
       <PlanPicker
-        notice={
-          notice && (
-            <Notice
-              {...NOTICE_PROPS[notice]}
-              message={formatMessage(messages[notice])}
-            />
-          )
-        }
-        isPurchasing={activity === 'purchasing'}
-        isDisabled={activity !== null}
+        notice={notice && <PurchaseNoticeLine notice={notice} />}
+        isPurchasing={isPurchasing}
+        isDisabled={isBusy}
         onPurchase={purchasePlan}
       />
       <LegalLinks />

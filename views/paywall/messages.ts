@@ -30,8 +30,9 @@ export const messages = defineScopedMessages('paywall', {
   cancelled: 'Purchase cancelled. You haven’t been charged.',
   failed:
     'The purchase didn’t go through. Try again, or tap Restore if you’ve already subscribed.',
+  restored: 'Your subscription is restored',
   nothingToRestore: 'No subscription found for this store account.',
   restoreFailed: 'Couldn’t reach the store to restore. Try again.',
   successTitle: 'Premium is on',
-  successBody: 'Thank you. It’s all unlocked, with no account needed.',
+  successBody: 'Thank you. All of this is yours now.',
 });

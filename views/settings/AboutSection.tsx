@@ -34,7 +34,8 @@ function UsageCountsRow() {
           thumbSize={24}
           onColor={theme.accent}
           offColor={theme.textMuted}
-          thumbColor={theme.surface}
+          // `thumbColor` is read once, and would miss a change of theme.
+          thumbStyle={{backgroundColor: theme.surface}}
           onValueChange={isOn => runAction(() => setUsageCounts(runtime, isOn))}
         />
       }

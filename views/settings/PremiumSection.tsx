@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator} from 'react-native';
 import {Icon} from '../../components/Icon';
@@ -6,12 +5,11 @@ import {SettingsRow} from '../../components/SettingsRow';
 import {useToast} from '../../components/useToast';
 import {useTheme} from '../../helpers/theme';
 import {useNavigator} from '../../services/navigator';
+import {useServices} from '../../services/services';
 import {selectEntitlement, selectIsPremium} from '../../store/entitlement';
-import {useRuntime} from '../../store/runtime';
 import {useAppSelector} from '../../store/store';
-import {restorePurchases} from '../../sync/entitlement';
-import {messages as paywallMessages} from '../paywall/messages';
 import {STORE_URLS} from '../paywall/storeUrls';
+import {useRestore} from '../paywall/useRestore';
 import {messages} from './messages';
 import {SettingsSection} from './SettingsSection';
 
@@ -42,23 +40,7 @@ function StatusRow() {
 function RestoreRow() {
   const {formatMessage} = useIntl();
   const theme = useTheme();
-  const runtime = useRuntime();
-  const {showToast} = useToast();
-  const [isRestoring, setIsRestoring] = useState(false);
-
-  async function handleRestore() {
-    setIsRestoring(true);
-    const message = await restorePurchases(runtime).then(
-      isPremium =>
-        isPremium
-          ? paywallMessages.successTitle
-          : paywallMessages.nothingToRestore,
-      () => paywallMessages.restoreFailed,
-    );
-    setIsRestoring(false);
-    showToast(formatMessage(message));
-  }
-
+  const {isRestoring, restorePlan} = useRestore();
   return (
     <SettingsRow
       icon="reload"
@@ -67,7 +49,7 @@ function RestoreRow() {
       trailing={
         isRestoring && <ActivityIndicator aria-hidden color={theme.textMuted} />
       }
-      onPress={handleRestore}
+      onPress={restorePlan}
     />
   );
 }
@@ -75,7 +57,7 @@ function RestoreRow() {
 export function PremiumSection() {
   const {formatMessage} = useIntl();
   const navigator = useNavigator();
-  const {config, links} = useRuntime().services;
+  const {config, links} = useServices();
   const {runAction} = useToast();
   const isPremium = useAppSelector(selectIsPremium);
   return (

@@ -8,7 +8,7 @@ export const messages = defineScopedMessages('settings', {
     'Signed in with {provider, select, apple {Apple} google {Google} discogs {Discogs} other {email}}',
   sessionExpired: 'Sign in again to keep syncing',
   discogs: 'Discogs',
-  discogsHint: 'Import your collection and sync your wantlist',
+  discogsHint: 'Bring your collection and wantlist',
   discogsConnected: 'Connected as {username}',
   discogsRevoked: 'Reconnect to keep your wantlist in step',
 
@@ -40,7 +40,7 @@ export const messages = defineScopedMessages('settings', {
 
   about: 'Privacy and about',
   usageCounts: 'Usage counts',
-  usageCountsHint: 'Share anonymous counts, such as digs finished',
+  usageCountsHint: 'Anonymous, like digs finished',
   privacy: 'Privacy',
   notices: 'Notices and licences',
   catalog: 'Catalog of {date}',
