@@ -25,13 +25,38 @@ function copyToRuntime(value) {
   });
 }
 
-it('warps on a separate runtime exactly as on the calling thread', async () => {
+/** A white square on black. */
+function createImage() {
+  const side = 144;
+  const isInSquare = coordinate => coordinate >= 30 && coordinate < 115;
+  const data = Uint8Array.from({length: side * side * 4}, (_, byteIndex) => {
+    const index = byteIndex >> 2;
+    return isInSquare(index % side) && isInSquare(index / side) ? 255 : 0;
+  });
+  return {width: side, height: side, data};
+}
+
+beforeEach(() => {
   runOnRuntimeAsync.mockImplementation(async (_runtime, worklet, ...values) =>
     copyToRuntime(worklet)(...values),
   );
-  const data = Uint8Array.from({length: 8 * 8 * 4}, (_, index) => index);
-  const image = {width: 8, height: 8, data};
-  const corners = getCorners({x: 1, y: 2, width: 6, height: 5});
+});
+
+it('detects on a separate runtime exactly as on the calling thread', async () => {
+  const image = createImage();
+
+  const detections =
+    await createPhoneCoverImageProcessor().detectSleeves(image);
+
+  expect(detections).not.toHaveLength(0);
+  expect(detections).toEqual(
+    await inlineCoverImageProcessor.detectSleeves(image),
+  );
+});
+
+it('warps on a separate runtime exactly as on the calling thread', async () => {
+  const image = createImage();
+  const corners = getCorners({x: 20, y: 25, width: 100, height: 90});
 
   const view = await createPhoneCoverImageProcessor().warpView(image, corners);
 

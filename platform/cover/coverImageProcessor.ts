@@ -3,6 +3,7 @@ import {
   runOnRuntimeAsync,
   type WorkletRuntime,
 } from 'react-native-worklets';
+import {detectSleeves} from '../../recognition/cover/detectSleeves';
 import type {CoverImageProcessor} from '../../recognition/cover/imageProcessor';
 import {warpView} from '../../recognition/cover/warpView';
 import type {Quadrilateral, RgbaImage} from '../../recognition/frame';
@@ -16,17 +17,19 @@ function warpViewToBuffer(image: RgbaImage, quadrilateral: Quadrilateral) {
 /** Runs the per-pixel work on a thread of its own, started on first use. */
 export function createPhoneCoverImageProcessor(): CoverImageProcessor {
   let runtime: WorkletRuntime | undefined;
+  const getRuntime = () => (runtime ??= createWorkletRuntime({name: 'cover'}));
   return {
+    detectSleeves: image =>
+      runOnRuntimeAsync(getRuntime(), detectSleeves, image),
+
     async warpView(image, quadrilateral) {
-      runtime ??= createWorkletRuntime({name: 'cover'});
-      return new Float32Array(
-        await runOnRuntimeAsync(
-          runtime,
-          warpViewToBuffer,
-          image,
-          quadrilateral,
-        ),
+      const buffer = await runOnRuntimeAsync(
+        getRuntime(),
+        warpViewToBuffer,
+        image,
+        quadrilateral,
       );
+      return new Float32Array(buffer);
     },
   };
 }
