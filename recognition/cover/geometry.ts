@@ -1,5 +1,4 @@
 import type {Point, Quadrilateral, Rectangle, Size} from '../frame';
-import {VIEW_MARGIN, VIEW_SIDE} from './model';
 
 /** Maps (u, v) to ((a·u + b·v + c) / w, (d·u + e·v + f) / w), w = g·u + h·v + 1. */
 export type Homography = Record<
@@ -63,21 +62,6 @@ export function getCenteredSquare({width, height}: Size): Rectangle {
   };
 }
 
-/** Converts corners in the view of `viewed` to the pixels of the image. */
-export function projectViewCorners(
-  corners: Quadrilateral,
-  viewed: Quadrilateral,
-): Quadrilateral {
-  const homography = getHomography(viewed);
-  const sleeveSide = VIEW_SIDE - 2 * VIEW_MARGIN;
-  return mapCorners(corners, ({x, y}) =>
-    projectPoint(homography, {
-      x: (x - VIEW_MARGIN) / sleeveSide,
-      y: (y - VIEW_MARGIN) / sleeveSide,
-    }),
-  );
-}
-
 /** Renumbers the corners so that the one at `firstIndex` comes first. */
 export function shiftCorners(
   quadrilateral: Quadrilateral,
@@ -89,17 +73,17 @@ export function shiftCorners(
   );
 }
 
-/** Renumbers the corners so that the top edge points most nearly rightwards. */
+/** Numbers the corners clockwise, from the edge that points most nearly right. */
 export function orientUpright(quadrilateral: Quadrilateral): Quadrilateral {
-  const tilts = quadrilateral.map((start, index) => {
-    const end = quadrilateral[(index + 1) % 4];
+  const [p0, p1, p2, p3] = quadrilateral;
+  const isClockwise =
+    (p2.x - p0.x) * (p3.y - p1.y) > (p2.y - p0.y) * (p3.x - p1.x);
+  const corners: Quadrilateral = isClockwise ? quadrilateral : [p3, p2, p1, p0];
+  const tilts = corners.map((start, index) => {
+    const end = corners[(index + 1) % 4];
     return Math.abs(Math.atan2(end.y - start.y, end.x - start.x));
   });
-  return shiftCorners(quadrilateral, tilts.indexOf(Math.min(...tilts)));
-}
-
-function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
+  return shiftCorners(corners, tilts.indexOf(Math.min(...tilts)));
 }
 
 /**
@@ -110,23 +94,20 @@ export function getCornerError(
   actual: Quadrilateral,
   expected: Quadrilateral,
 ): number {
+  'worklet';
   let distanceSum = 0;
   let perimeter = 0;
-  expected.forEach((corner, index) => {
-    distanceSum += Math.min(...actual.map(other => getDistance(corner, other)));
-    perimeter += getDistance(corner, expected[(index + 1) % 4]);
-  });
+  for (let index = 0; index < 4; index++) {
+    const {x, y} = expected[index];
+    let nearestSquare = Infinity;
+    for (let otherIndex = 0; otherIndex < 4; otherIndex++) {
+      const other = actual[otherIndex];
+      const square = (other.x - x) ** 2 + (other.y - y) ** 2;
+      nearestSquare = square < nearestSquare ? square : nearestSquare;
+    }
+    const next = expected[(index + 1) % 4];
+    distanceSum += Math.sqrt(nearestSquare);
+    perimeter += Math.hypot(next.x - x, next.y - y);
+  }
   return distanceSum / perimeter;
-}
-
-/** True when the corners run clockwise around a convex shape. */
-export function isConvex(quadrilateral: Quadrilateral): boolean {
-  return quadrilateral.every((start, index) => {
-    const middle = quadrilateral[(index + 1) % 4];
-    const end = quadrilateral[(index + 2) % 4];
-    return (
-      (middle.x - start.x) * (end.y - middle.y) >
-      (middle.y - start.y) * (end.x - middle.x)
-    );
-  });
 }

@@ -25,9 +25,9 @@ const SHORTLIST_LENGTH = 24;
 /** Ranks 2 to 5 show how similar unrelated albums are to this query. */
 const BACKGROUND_RANK_COUNT = 4;
 /** Stands in for the look-alikes that a small index does not hold. */
-const MIN_BACKGROUND_SIMILARITY = 0.3;
-const MATCH_MARGIN = 0.2;
-const UNSURE_MARGIN = 0.12;
+const MIN_BACKGROUND_SIMILARITY = 0.25;
+const MATCH_MARGIN = 0.16;
+const UNSURE_MARGIN = 0.11;
 /** A runner-up this close to the leader may be the same design in a series. */
 const MIN_LEAD = 0.1;
 const TIED_SCORE = 0.7;

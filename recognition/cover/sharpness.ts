@@ -1,33 +1,31 @@
-import {VIEW_MARGIN, VIEW_SIDE} from './model';
+import type {RgbaImage} from '../frame';
+import {getCenteredSquare} from './geometry';
 
-const SAMPLE_SPACING = 3;
+const SAMPLE_SPACING = 5;
 const NEAR_DISTANCE = 2;
-const FAR_DISTANCE = 8;
+const FAR_DISTANCE = 12;
 /** The squared difference that sensor noise alone can cause. */
-const NOISE_ENERGY = 30;
-const DIRECTIONS = [
-  {x: 1, y: 0},
-  {x: 0, y: 1},
-];
+const NOISE_ENERGY = 60;
 
 /**
- * Compares the contrast of near pixels with that of far pixels in a model
- * input, in the direction where it is lowest. Sharp edges give 0.25 or more,
- * motion blur approaches 0.06, and a blank view gives 0.
+ * Compares the contrast of near pixels with that of far pixels in the
+ * viewfinder, along the axis where it is lower. Sharp edges give 0.15 or more,
+ * motion blur approaches 0.03, and a blank image gives 0.
  */
-export function measureSharpness(input: Float32Array): number {
-  const first = VIEW_MARGIN + FAR_DISTANCE;
-  const end = VIEW_SIDE - VIEW_MARGIN - FAR_DISTANCE;
-  const ratios = DIRECTIONS.map(direction => {
-    const stride = (direction.y * VIEW_SIDE + direction.x) * 3;
+export function measureSharpness(image: RgbaImage): number {
+  const {data, width} = image;
+  const square = getCenteredSquare(image);
+  const origin = Math.floor(square.y) * width + Math.floor(square.x);
+  const end = square.width - FAR_DISTANCE - SAMPLE_SPACING;
+  const ratios = [4, 4 * width].map(stride => {
     let nearEnergy = 0;
-    let farEnergy = 0;
-    for (let y = first; y < end; y += SAMPLE_SPACING) {
-      for (let x = first + (y % 2); x < end; x += SAMPLE_SPACING) {
-        const greenIndex = (y * VIEW_SIDE + x) * 3 + 1;
-        const value = input[greenIndex];
-        const near = value - input[greenIndex + NEAR_DISTANCE * stride];
-        const far = value - input[greenIndex + FAR_DISTANCE * stride];
+    let farEnergy = 1;
+    for (let y = 0; y < end; y += SAMPLE_SPACING) {
+      // Staggered rows and columns cannot all miss a straight edge.
+      for (let x = y % 3; x < end; x += SAMPLE_SPACING) {
+        const green = (origin + (y + (x % 3)) * width + x) * 4 + 1;
+        const near = data[green] - data[green + NEAR_DISTANCE * stride];
+        const far = data[green] - data[green + FAR_DISTANCE * stride];
         nearEnergy += near * near;
         farEnergy += far * far + NOISE_ENERGY;
       }

@@ -1,89 +1,93 @@
 import type {Frame, Quadrilateral, RgbaImage} from '../frame';
-import {detectSleeves, type Detection} from './detectSleeves';
+import {DETECTION_SHORT_SIDE} from './detectSleeves';
 import type {CoverEmbedder} from './embedder';
-import {
-  getCornerError,
-  getCorners,
-  isConvex,
-  projectViewCorners,
-} from './geometry';
+import {getCorners, mapCorners, orientUpright} from './geometry';
 import type {CoverImageProcessor} from './imageProcessor';
-import {EMBEDDING_LENGTH, VIEW_MARGIN, VIEW_SIDE} from './model';
+import {VIEW_SIDE} from './model';
+
+export type PixelSource = Pick<Frame, 'width' | 'height' | 'readPixels'>;
 
 export interface CoverModel {
   embedder: CoverEmbedder;
   imageProcessor: CoverImageProcessor;
 }
 
-/** What the model makes of one quadrilateral of an image. */
-export interface CoverView {
-  corners: Quadrilateral;
-  input: Float32Array;
-  embedding: Float32Array;
-  /** The sleeves seen in and around `corners`, in the pixels of the image. */
-  detections: Detection[];
+/** A frame's pixels at `scale` times their size. */
+export interface ScaledFrame {
+  image: RgbaImage;
+  scale: number;
 }
 
-/** The embedding tolerates this much corner error. */
-const ALIGNED_CORNER_ERROR = 0.04;
-const MAX_ALIGNMENT_STEP_COUNT = 3;
+/** Detection skips the far ends of a longer frame, away from the viewfinder. */
+const MAX_DETECTION_ASPECT_RATIO = 4 / 3;
 
-export async function analyzeView(
+export async function readScaledFrame(
+  frame: PixelSource,
+  shortSide: number,
+): Promise<ScaledFrame> {
+  const {width, height} = frame;
+  // The second term bounds the memory that a sliver of an image would take.
+  const scale = Math.min(
+    shortSide / Math.min(width, height),
+    (4 * shortSide) / Math.max(width, height),
+  );
+  const image = await frame.readPixels({
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  });
+  return {image, scale};
+}
+
+/** Returns the likely outlines of a sleeve, upright and in frame pixels. */
+export async function findOutlines(
+  {imageProcessor}: CoverModel,
+  frame: PixelSource,
+  shortSide = DETECTION_SHORT_SIDE,
+): Promise<Quadrilateral[]> {
+  const frameShortSide = Math.min(frame.width, frame.height);
+  const maxSide = Math.round(frameShortSide * MAX_DETECTION_ASPECT_RATIO);
+  const width = Math.min(frame.width, maxSide);
+  const height = Math.min(frame.height, maxSide);
+  const scale = shortSide / frameShortSide;
+  const image = await frame.readPixels(
+    {width: Math.round(width * scale), height: Math.round(height * scale)},
+    {
+      x: (frame.width - width) / 2,
+      y: (frame.height - height) / 2,
+      width,
+      height,
+    },
+  );
+  const detections = await imageProcessor.detectSleeves(image);
+  return detections.map(({corners}) =>
+    orientUpright(
+      mapCorners(corners, ({x, y}) => ({
+        x: frame.width / 2 + x / scale,
+        y: frame.height / 2 + y / scale,
+      })),
+    ),
+  );
+}
+
+/** Returns the embedding of `corners`, which are in frame pixels. */
+export async function embedView(
   {embedder, imageProcessor}: CoverModel,
-  image: RgbaImage,
+  {image, scale}: ScaledFrame,
   corners: Quadrilateral,
-): Promise<CoverView> {
-  const input = await imageProcessor.warpView(image, corners);
-  const output = await embedder.embed(input);
-  return {
-    corners,
-    input,
-    embedding: output.slice(0, EMBEDDING_LENGTH),
-    detections: detectSleeves(output.subarray(EMBEDDING_LENGTH))
-      .map(detection => ({
-        confidence: detection.confidence,
-        corners: projectViewCorners(detection.corners, corners),
-      }))
-      .filter(detection => isConvex(detection.corners)),
-  };
-}
-
-/**
- * Moves the view onto the sleeve that it detects until the two agree, and
- * returns every view on the way, starting with that of `corners`.
- */
-export async function alignView(
-  model: CoverModel,
-  image: RgbaImage,
-  corners: Quadrilateral,
-): Promise<CoverView[]> {
-  const views = [await analyzeView(model, image, corners)];
-  while (views.length <= MAX_ALIGNMENT_STEP_COUNT) {
-    const view = views[views.length - 1];
-    const [detection] = view.detections;
-    if (
-      detection === undefined ||
-      getCornerError(view.corners, detection.corners) < ALIGNED_CORNER_ERROR
-    ) {
-      break;
-    }
-    views.push(await analyzeView(model, image, detection.corners));
-  }
-  return views;
+): Promise<Float32Array> {
+  const input = await imageProcessor.warpView(
+    image,
+    mapCorners(corners, ({x, y}) => ({x: x * scale, y: y * scale})),
+  );
+  return embedder.embed(input);
 }
 
 /** Returns the embedding of `frame`, which shows cover art and nothing else. */
 export async function embedArtwork(
   model: CoverModel,
-  frame: Frame,
+  frame: PixelSource,
 ): Promise<Float32Array> {
-  const side = VIEW_SIDE - 2 * VIEW_MARGIN;
-  const size = {width: side, height: side};
+  const size = {width: VIEW_SIDE, height: VIEW_SIDE};
   const image = await frame.readPixels(size);
-  const view = await analyzeView(
-    model,
-    image,
-    getCorners({x: 0, y: 0, ...size}),
-  );
-  return view.embedding;
+  return embedView(model, {image, scale: 1}, getCorners({x: 0, y: 0, ...size}));
 }

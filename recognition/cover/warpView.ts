@@ -1,14 +1,14 @@
 import type {Quadrilateral, RgbaImage} from '../frame';
 import {getHomography} from './geometry';
-import {VIEW_MARGIN, VIEW_SIDE} from './model';
+import {VIEW_SIDE} from './model';
 
-/** The model was trained with this value wherever the image has no pixel. */
+/** Mid grey stands in for the part of a sleeve that is out of the frame. */
 const OUTSIDE_VALUE = 128;
 
 /**
- * Returns the model input that shows `quadrilateral` of `image` as a square
- * with a margin. It samples the nearest pixel, as in training, because
- * interpolation costs several times as much without a JIT.
+ * Returns the model input that shows `quadrilateral` of `image` as a square.
+ * It samples the nearest pixel, because interpolation costs several times as
+ * much without a JIT.
  */
 export function warpView(
   image: RgbaImage,
@@ -18,8 +18,8 @@ export function warpView(
   const {data, width, height} = image;
   const {a, b, c, d, e, f, g, h} = getHomography(quadrilateral);
   const side = VIEW_SIDE;
-  const step = 1 / (side - 2 * VIEW_MARGIN);
-  const start = (0.5 - VIEW_MARGIN) * step;
+  const step = 1 / side;
+  const start = step / 2;
   const input = new Float32Array(side * side * 3).fill(OUTSIDE_VALUE);
 
   for (let row = 0; row < side; row++) {

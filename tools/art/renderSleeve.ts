@@ -1,3 +1,4 @@
+import path from 'node:path';
 import sharp from 'sharp';
 import {createRandom} from '../text-model/random';
 import {CANVAS_SIDE, MOTIFS} from './motifs';
@@ -52,7 +53,7 @@ async function renderText(
     text: {
       text: `<span foreground="${color}">${markup}</span>`,
       font: `${font} ${Math.round(fittedSize)}`,
-      fontfile: `assets/fonts/${file}.ttf`,
+      fontfile: path.join(__dirname, `../../assets/fonts/${file}.ttf`),
       width,
       wrap: 'word-char',
       rgba: true,
