@@ -12,12 +12,13 @@ import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {EmptyState, ErrorState} from '../EmptyState';
 import {SearchInput} from '../forms/SearchInput';
+import {DiscogsCredit} from '../media/DiscogsCredit';
 import {messages} from './messages';
 import type {RecordPages} from './useRecordPages';
 
 interface RecordBrowserProps extends Pick<
   FlashListProps<VinylRecord>,
-  'renderItem' | 'numColumns' | 'contentContainerStyle' | 'ListFooterComponent'
+  'renderItem' | 'numColumns' | 'contentContainerStyle'
 > {
   pages: RecordPages;
   searchQuery: string;
@@ -103,6 +104,7 @@ export function RecordBrowser({
           keyboardShouldPersistTaps="handled"
           onEndReached={pages.loadNextPage}
           onEndReachedThreshold={3}
+          ListFooterComponent={<DiscogsCredit />}
           {...listProps}
         />
       )}

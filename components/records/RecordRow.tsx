@@ -40,6 +40,12 @@ export function RecordRow({record, statusIcon}: RecordRowProps) {
     }
   }, [record.id]);
 
+  function openUnlessSwiped() {
+    if (!isDrawerOpen.current) {
+      pressableProps.onPress();
+    }
+  }
+
   const createDrawerItem = (action: RecordAction, color: ColorName) => ({
     width: DRAWER_ITEM_WIDTH,
     background: theme[color],
@@ -47,7 +53,7 @@ export function RecordRow({record, statusIcon}: RecordRowProps) {
     testID: `swipe-${action.name}`,
     style: styles.drawerItem,
     customElement: (
-      <View aria-hidden style={styles.drawerLabel}>
+      <View style={styles.drawerLabel}>
         <Icon name={action.icon} size={20} color="background" />
         <AppText
           variant="captionStrong"
@@ -71,7 +77,7 @@ export function RecordRow({record, statusIcon}: RecordRowProps) {
           : createDrawerItem(editAction, 'textMuted'),
         createDrawerItem(deleteAction, 'danger'),
       ]}
-      onSwipeableWillOpen={() => (isDrawerOpen.current = true)}
+      onDragStart={() => (isDrawerOpen.current = true)}
       onSwipeableWillClose={() => (isDrawerOpen.current = false)}>
       <View style={styles.row}>
         <ReleaseRow
@@ -91,6 +97,7 @@ export function RecordRow({record, statusIcon}: RecordRowProps) {
             </>
           }
           {...pressableProps}
+          onPress={openUnlessSwiped}
         />
       </View>
     </Drawer>

@@ -27,7 +27,12 @@ export async function chooseCsvFile(phone: Phone, text: string): Promise<void> {
   });
 }
 
-export async function swipeLeft({page}: Phone, row: Locator): Promise<void> {
+export async function swipeLeft(
+  {page, screen}: Phone,
+  row: Locator,
+): Promise<void> {
+  // The drawer renders its buttons after a delay, and cannot open before then.
+  await screen.getByTestId('swipe-delete').last().waitFor({state: 'attached'});
   await row.hover();
   const box = await row.boundingBox();
   if (box === null) {

@@ -37,7 +37,9 @@ function typeText(label, text) {
 
 async function pressButton(label) {
   const button = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 async function pickRelease(buttonLabel, release) {
@@ -152,6 +154,14 @@ describe('editing a swept record', () => {
       isCorrection: true,
       candidates: [{release: BLUE, score: 1}],
     });
+  });
+
+  it('drops the barcode of the album that it replaces', async () => {
+    await typeText('Barcode', '093624755524');
+
+    await pickRelease('Change album', BLUE);
+
+    expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('');
   });
 
   it('makes no Correction when the match is unchanged', async () => {

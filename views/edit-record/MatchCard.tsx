@@ -48,6 +48,11 @@ export function MatchCard() {
     void setValues({
       ...values,
       ...getReleaseValues(release),
+      // The old release's barcode would make Dig identify it as this record.
+      barcode:
+        match === null || match.releaseId === release.releaseId
+          ? values.barcode
+          : '',
       match: release.releaseId === null ? null : pickReleaseFields(release),
       isPressingConfirmed,
     });

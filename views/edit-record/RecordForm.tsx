@@ -7,6 +7,7 @@ import {
   View,
   type TextInputProps,
 } from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/dialogs/dialogs';
 import {Field} from '../../components/forms/Field';
@@ -85,7 +86,7 @@ export function RecordForm({
   return (
     <Screen
       isScrollable
-      header={<Header kind="close" title={title} onLeave={leaveForm} />}
+      header={<Header kind="close" onLeave={leaveForm} />}
       footer={
         <>
           {errorMessage && (
@@ -98,9 +99,19 @@ export function RecordForm({
           />
         </>
       }>
+      {/* The title scrolls away, to leave room above the keyboard. */}
+      <AppText variant="title" role="heading">
+        {title}
+      </AppText>
       <MatchCard />
-      <RecordField name="artist" />
-      <RecordField name="title" />
+      <RecordField
+        name="artist"
+        placeholder={formatMessage(messages.required)}
+      />
+      <RecordField
+        name="title"
+        placeholder={formatMessage(messages.required)}
+      />
       <SectionTitle>{formatMessage(messages.pressingSection)}</SectionTitle>
       <RecordField name="label" />
       <View style={styles.pair}>

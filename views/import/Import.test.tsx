@@ -15,7 +15,9 @@ beforeEach(async () => {
 
 async function pressButton(label) {
   const button = await screen.findByText(label);
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 function chooseFile(text, fields = {}) {

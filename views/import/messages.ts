@@ -22,7 +22,7 @@ export const messages = defineScopedMessages('import', {
   wanted: 'Wantlist',
   ignoredColumns: 'Columns Riffle doesn’t keep: {headers}',
   skippedSection: 'Skipped',
-  warningSection: 'Imported, but worth a look',
+  warningSection: 'Included, but worth a look',
   newSection: 'New records',
   row: 'Row {rowNumber}',
   confirm: 'Import {count, plural, one {# record} other {# records}}',

@@ -12,6 +12,7 @@ import {commonMessages} from '../../i18n/commonMessages';
 
 const SLEEVE_WIDTH_FRACTION = 0.57;
 const MAX_SLEEVE_SIZE = 280;
+const LONG_TITLE_LENGTH = 36;
 
 export function RecordHeading({record}: {record: VinylRecord}) {
   const {formatMessage} = useIntl();
@@ -29,7 +30,12 @@ export function RecordHeading({record}: {record: VinylRecord}) {
       />
       <View style={styles.titleRow}>
         <View style={styles.names}>
-          <AppText variant="headline" role="heading" selectable>
+          <AppText
+            variant={
+              record.title.length > LONG_TITLE_LENGTH ? 'heading' : 'headline'
+            }
+            role="heading"
+            selectable>
             {record.title}
           </AppText>
           <AppText color="textMuted" selectable>

@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 import {SLEEVE_PALETTES} from '../../components/cover/placeholderDesign';
 import {useTheme} from '../../helpers/theme';
@@ -11,9 +12,10 @@ const BOARD_Y = 172;
 /** A row of spines on a board, with the last one leaning on the others. */
 export function SpinesArt() {
   const theme = useTheme();
-  const leaningX = FIRST_SPINE_X + SPINE_HEIGHTS.length * SPINE_PITCH + 32;
+  const isShortScreen = useWindowDimensions().height < 700;
+  const leaningX = FIRST_SPINE_X + SPINE_HEIGHTS.length * SPINE_PITCH + 33;
   return (
-    <Svg width={250} height={178}>
+    <Svg width={250} height={isShortScreen ? 96 : 178} viewBox="0 0 250 178">
       {SPINE_HEIGHTS.map((height, index) => (
         <Rect
           key={index}

@@ -7,5 +7,5 @@ export const messages = defineScopedMessages('spinePhoto', {
   zoomOut: 'Zoom out',
   missingTitle: 'This photo isn’t here',
   missingBody:
-    'Spine photos stay on the phone that took them and aren’t in backups. Sweep the shelf again to take a new one.',
+    'Spine photos stay on the phone that took them and aren’t in backups.',
 });
