@@ -2,7 +2,7 @@ import {openAuthSessionAsync} from 'expo-web-browser';
 import type {OAuthBrowser} from '../services/oauthBrowser';
 
 // Must match the intent filter in AndroidManifest.xml and the server's
-// APP_RETURN_URL constant.
+// APP_RETURN_URL.
 const RETURN_URL = 'riffle://discogs';
 
 export const oauthBrowser: OAuthBrowser = {

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderScreen} from '../../dev/testing/renderScreen';
 import {createStubServer} from '../../dev/testing/stubServer';
 import {
@@ -34,6 +34,7 @@ async function renderButton({
     ...fields,
   });
   await renderScreen(<AddToCollectionButton record={record} />, runtime);
+  await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
   return server;
 }
 

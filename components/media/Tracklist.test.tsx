@@ -58,7 +58,7 @@ describe('getTracklistRows', () => {
   it('lists sub-tracks after their index track', () => {
     const tracklist = [createEntry(null, {subTracks: [createEntry('B1a')]})];
 
-    expect(listKinds(tracklist)).toEqual(['B', 'track', 'subTrack']);
+    expect(listKinds(tracklist)).toEqual(['B', 'index', 'subTrack']);
   });
 });
 

@@ -38,6 +38,7 @@ function Row({row}: {row: TracklistRow}) {
         {position}
       </AppText>
       <AppText
+        variant={row.kind === 'index' ? 'bodyStrong' : 'body'}
         style={[styles.title, row.kind === 'subTrack' && styles.subTrack]}>
         {title}
       </AppText>
@@ -126,7 +127,7 @@ export function Tracklist({release}: {release: ReleaseFields}) {
   }
   return (
     <View>
-      {rows[0].kind === 'track' && title}
+      {'track' in rows[0] && title}
       {rows.map((row, index) => (
         <Row key={index} row={row} />
       ))}

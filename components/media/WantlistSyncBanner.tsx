@@ -1,5 +1,5 @@
 import {useNavigator} from '../../services/navigator';
-import {createStylesHook, radii} from '../../helpers/theme';
+import {createStylesHook, GUTTER, radii} from '../../helpers/theme';
 import type {DiscogsConnection} from '../../store/discogs';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
@@ -39,6 +39,8 @@ const useStyles = createStylesHook(theme => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
+    marginHorizontal: GUTTER,
+    marginBottom: 8,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.input,

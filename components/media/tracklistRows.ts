@@ -7,7 +7,8 @@ export type Track = TracklistEntry['subTracks'][number];
 export type TracklistRow =
   | {kind: 'side'; side: string}
   | {kind: 'heading'; title: string}
-  | {kind: 'track' | 'subTrack'; track: Track};
+  /** An `index` row names a work whose parts follow as `subTrack` rows. */
+  | {kind: 'track' | 'index' | 'subTrack'; track: Track};
 
 // "A", "B2" and "AA1" name a side; "1" and "CD1-3" do not.
 const SIDE_PATTERN = /^([A-Z])\1*(?![A-Z])/;
@@ -30,7 +31,7 @@ export function getTracklistRows(tracklist: TracklistEntry[]): TracklistRow[] {
     rows.push(
       entry.isHeading
         ? {kind: 'heading', title: entry.title}
-        : {kind: 'track', track: entry},
+        : {kind: entry.subTracks.length > 0 ? 'index' : 'track', track: entry},
       ...entry.subTracks.map(track => ({kind: 'subTrack' as const, track})),
     );
   }

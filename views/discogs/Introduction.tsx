@@ -1,9 +1,8 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Disc} from '../../components/cover/Disc';
-import {Icon} from '../../components/Icon';
 import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
+import {LinkIllustration} from './LinkIllustration';
 import {messages} from './messages';
 
 const BENEFITS = [
@@ -24,18 +23,12 @@ const BENEFITS = [
   },
 ] as const;
 
-const DISC_SIZE = 96;
-
 export function Introduction() {
   const {formatMessage} = useIntl();
   return (
     <>
       <View style={styles.hero}>
-        <View aria-hidden style={styles.discs}>
-          <Disc size={DISC_SIZE} />
-          <Icon name="swap" size={28} color="textMuted" />
-          <Disc size={DISC_SIZE} labelColor="wanted" />
-        </View>
+        <LinkIllustration />
         <AppText variant="headline" role="heading" align="center">
           {formatMessage(messages.introductionTitle)}
         </AppText>
@@ -59,11 +52,4 @@ export function Introduction() {
 
 const styles = StyleSheet.create({
   hero: {flexGrow: 1, justifyContent: 'center', gap: 8, paddingBottom: 8},
-  discs: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 16,
-    marginBottom: 12,
-  },
 });

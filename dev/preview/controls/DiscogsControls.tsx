@@ -34,9 +34,9 @@ export function DiscogsControls({preview}: {preview: Preview}) {
 
   function addWant(lists: FakeLists): FakeLists {
     const listedIds = [...lists.collection, ...lists.wantlist];
-    const album = preview.sampleAlbums.find(
-      ({releaseId}) => !listedIds.includes(releaseId),
-    );
+    const album = preview.sampleAlbums
+      .map(({release}) => release)
+      .find(({releaseId}) => !listedIds.includes(releaseId));
     return {...lists, wantlist: lists.wantlist.concat(album?.releaseId ?? [])};
   }
 
