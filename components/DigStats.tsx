@@ -17,7 +17,10 @@ export function DigStats({summary}: {summary: DigSummary}) {
             color={name === 'flipped' ? 'text' : name}>
             {formatNumber(summary[name])}
           </AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={1.4}>
             {formatMessage(messages[name])}
           </AppText>
         </View>

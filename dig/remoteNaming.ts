@@ -57,9 +57,10 @@ export async function identifyPhoto(
   }
   const reply = await readData(
     runtime.api.anonymous.POST('/look-closer', {
-      body: '',
-      bodySerializer: () => photo,
-      headers: {'content-type': 'image/jpeg', 'x-premium-proof': proof},
+      params: {header: {'x-premium-proof': proof}},
+      body: photo,
+      bodySerializer: body => body,
+      headers: {'content-type': 'image/jpeg'},
       timeoutMs: LOOK_CLOSER_TIMEOUT_MS,
     }),
   );

@@ -10,7 +10,7 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {intl} from '../i18n/intl';
 import type {ScreenState} from '../services/navigator';
-import {DARK_ROUTE_NAMES, type RouteName} from '../services/routes';
+import {DARK_ROUTE_NAMES, TAB_NAMES, type RouteName} from '../services/routes';
 import type {AppRuntime} from '../store/runtime';
 import {AppProviders} from './AppProviders';
 import {SCREENS} from './screens';
@@ -50,6 +50,7 @@ function StartedScreen({runtimePromise, route, screenState}: AppRootProps) {
     <AppProviders runtime={use(runtimePromise)}>
       <ScreenShell
         screenState={screenState}
+        isTabRoot={TAB_NAMES.some(name => name === route.name)}
         isAlwaysDark={DARK_ROUTE_NAMES.includes(route.name)}>
         <RouteScreen {...route.props} />
       </ScreenShell>

@@ -9,6 +9,7 @@ import {useAppTheme} from './useAppTheme';
 interface ScreenShellProps {
   screenState: ScreenState;
   isAlwaysDark?: boolean;
+  isTabRoot?: boolean;
   children: ReactNode;
 }
 
@@ -16,13 +17,14 @@ interface ScreenShellProps {
 export function ScreenShell({
   screenState,
   isAlwaysDark,
+  isTabRoot,
   children,
 }: ScreenShellProps) {
   const appTheme = useAppTheme();
   return (
     <ThemeContext value={isAlwaysDark ? themes.dark : appTheme}>
       <ScreenContext value={screenState}>
-        <ErrorBoundary>
+        <ErrorBoundary isTabRoot={isTabRoot}>
           <DialogsProvider>{children}</DialogsProvider>
         </ErrorBoundary>
         {screenState.isFocused && <ToastHost />}

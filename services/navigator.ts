@@ -8,7 +8,7 @@ export interface Navigator {
   replace<Name extends RouteName>(name: Name, props: RouteProps[Name]): void;
   /** Pops this screen, or dismisses it if it is the root of a modal. */
   close(): Promise<void>;
-  /** Dismisses every modal and shows the tab. */
+  /** Dismisses every modal and shows the tab's first screen. */
   selectTab(name: TabName): void;
   /** Calls `handler` in place of Android's back action until unsubscribed. */
   interceptBack(handler: () => void): () => void;

@@ -1,4 +1,4 @@
-import {differenceInMinutes} from 'date-fns';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {useCallback} from 'react';
 import {useIntl} from 'react-intl';
 import {SectionList, StyleSheet} from 'react-native';

@@ -82,7 +82,10 @@ export class PreviewNavigation {
       selectTab: selectedTab =>
         this.setState({
           selectedTab,
-          entries: this.state.entries.filter(entry => entry.tabName !== null),
+          entries: this.state.entries.filter(
+            ({tabName: stack, route: {name}}) =>
+              stack !== null && (stack !== selectedTab || name === selectedTab),
+          ),
         }),
       interceptBack(handler) {
         backHandlers.add(handler);

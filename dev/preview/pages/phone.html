@@ -30,6 +30,11 @@
         color: #ada296;
         font: 15px Inter-Regular;
       }
+      /* ui-lib's Drawer measures its buttons by the position of this empty
+         view, but react-native-web calls onLayout only when a size changes. */
+      div:has(> [data-testid^='swipe-']) + div:empty {
+        height: 1vw;
+      }
     </style>
     <script src="/vendor/tesseract.js/dist/tesseract.min.js"></script>
     <script src="/vendor/zxing-wasm/dist/iife/reader/index.js"></script>
