@@ -1,6 +1,4 @@
-import {and, eq, getTableColumns, inArray, sql} from 'drizzle-orm';
-import {toSnakeCase} from 'drizzle-orm/casing';
-import type {SQLiteTable} from 'drizzle-orm/sqlite-core';
+import {and, eq, inArray} from 'drizzle-orm';
 import type {Queries} from './database';
 import {getDerivedColumns} from './records';
 import {syncQueue} from './schema/syncQueue';
@@ -12,9 +10,7 @@ import {
   type SyncedTableName,
 } from './syncedTables';
 import {matchQueueEntry} from './syncQueue';
-
-// 200 rows of 30 columns stay well below SQLite's 32,766 parameters.
-const UPSERT_BATCH_SIZE = 200;
+import {upsertRows} from './upsertRows';
 
 const getId = (change: Change) => change.id;
 
@@ -38,6 +34,7 @@ async function getWinningChanges(
   );
 }
 
+/** Has no local column, so a pull never erases the spine photo's path. */
 function createRow(change: Change): Record<string, unknown> {
   return {
     id: change.id,
@@ -46,29 +43,6 @@ function createRow(change: Change): Record<string, unknown> {
     ...pickSyncedFields(change.table, change.fields!),
     ...(change.table === 'records' && getDerivedColumns(change.fields!)),
   };
-}
-
-/** Columns that `rows` lack, such as the spine photo's path, are left alone. */
-async function upsertRows(
-  transaction: Queries,
-  table: SQLiteTable,
-  rows: Record<string, unknown>[],
-): Promise<void> {
-  const columns = getTableColumns(table);
-  for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
-    const set = Object.fromEntries(
-      Object.keys(rows[0])
-        .filter(name => name !== 'id')
-        .map(name => [
-          name,
-          sql`excluded.${sql.identifier(toSnakeCase(columns[name].name))}`,
-        ]),
-    );
-    await transaction
-      .insert(table)
-      .values(rows.slice(start, start + UPSERT_BATCH_SIZE))
-      .onConflictDoUpdate({target: columns.id, set});
-  }
 }
 
 /** Writes the server's state of each row, unless a later edit is queued. */

@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
@@ -17,6 +17,8 @@ import {SyncIllustration} from './SyncIllustration';
 import {useProviderSignIn} from './useProviderSignIn';
 
 const PROVIDERS = ['apple', 'google', 'discogs', 'email'] as const;
+/** On a shorter screen the illustration would push the buttons out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
 
 export function SignInOptions({
   expiredAccount,
@@ -29,6 +31,7 @@ export function SignInOptions({
   const navigator = useNavigator();
   const {runAction} = useToast();
   const isOnline = useAppSelector(selectIsOnline);
+  const {height, fontScale} = useWindowDimensions();
   const signIn = useProviderSignIn();
   const providers = PROVIDERS.filter(
     provider =>
@@ -38,7 +41,9 @@ export function SignInOptions({
   return (
     <>
       <View style={styles.introduction}>
-        <SyncIllustration />
+        {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+          <SyncIllustration />
+        )}
         <AppText variant="headline" role="heading" align="center">
           {formatMessage(
             expiredAccount ? messages.expiredTitle : messages.signInTitle,

@@ -5,7 +5,7 @@ export const messages = defineScopedMessages('account', {
 
   signInTitle: 'Your shelf on every phone',
   signInBody:
-    'A free account keeps your records, wantlist and digs in sync. Spine photos stay on this phone.',
+    'A free account syncs your records, wantlist and digs. Photos stay on this phone.',
   expiredTitle: 'Sign in again',
   expiredBody:
     'Your session{name, select, none {} other { as {name}}} has ended. Your changes are safe on this phone and will sync once you’re back.',
@@ -51,7 +51,7 @@ export const messages = defineScopedMessages('account', {
 
   connectionsSection: 'Connections',
   discogs: 'Discogs',
-  discogsDisconnected: 'Import your collection and sync your wantlist',
+  discogsDisconnected: 'Bring your collection and wantlist',
   discogsConnected: 'Connected as {username}',
   discogsRevoked: 'Needs to be reconnected',
 

@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ApiError} from '../../api/apiError';
 import {readData} from '../../api/client';
 import {AppText} from '../../components/AppText';
@@ -99,15 +99,10 @@ export function CodeStep({email, onChangeAddress}: CodeStepProps) {
           onPress={() => verifyCode(code)}
         />
       }>
-      <AppText color="textMuted">
-        {formatMessage(messages.codeBody, {
-          email: (
-            <AppText key="email" variant="bodyStrong">
-              {email}
-            </AppText>
-          ),
-        })}
-      </AppText>
+      <View accessible style={styles.instruction}>
+        <AppText color="textMuted">{formatMessage(messages.codeBody)}</AppText>
+        <AppText variant="bodyStrong">{email}</AppText>
+      </View>
       <CodeInput
         code={code}
         isInvalid={isExpired || hasErrorCode(error, 'invalidCode')}
@@ -121,17 +116,23 @@ export function CodeStep({email, onChangeAddress}: CodeStepProps) {
         />
       )}
       <View>
-        <Button
-          variant="text"
-          isCompact
-          label={formatMessage(
-            seconds > 0 ? messages.resendCountdown : messages.resend,
-            {seconds},
-          )}
-          isBusy={codeRequest.isPending}
-          isDisabled={seconds > 0}
-          onPress={() => codeRequest.mutate(email)}
-        />
+        {seconds > 0 ? (
+          <AppText
+            variant="caption"
+            color="textMuted"
+            align="center"
+            style={styles.countdown}>
+            {formatMessage(messages.resendCountdown, {seconds})}
+          </AppText>
+        ) : (
+          <Button
+            variant="text"
+            isCompact
+            label={formatMessage(messages.resend)}
+            isBusy={codeRequest.isPending}
+            onPress={() => codeRequest.mutate(email)}
+          />
+        )}
         <Button
           variant="text"
           isCompact
@@ -142,3 +143,9 @@ export function CodeStep({email, onChangeAddress}: CodeStepProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  instruction: {marginBottom: 8},
+  // As tall as the button that replaces it.
+  countdown: {paddingVertical: 13},
+});

@@ -9,11 +9,11 @@ export const messages = defineScopedMessages('emailSignIn', {
   sendCode: 'Send code',
 
   codeTitle: 'Check your email',
-  codeBody: 'Enter the code we sent to {email}. It works for 10 minutes.',
+  codeBody: 'We sent a code that works for 10 minutes to',
   codeLabel: 'Six-digit code',
   signIn: 'Sign in',
   resend: 'Send a new code',
-  resendCountdown: 'Send a new code in {seconds} s',
+  resendCountdown: 'You can ask for a new code in {seconds} s',
   resent: 'A new code is on its way',
   changeAddress: 'Use another address',
 });
