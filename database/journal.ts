@@ -22,6 +22,7 @@ import {digItems, digs, type Dig, type DigItem} from './schema/digs';
 import {getDeletionStamp, getNextUpdatedAt} from './syncedRows';
 
 export const JOURNAL_TABLES = [digs, digItems];
+export const JOURNAL_PAGE_SIZE = 6;
 export const COVER_STRIP_LENGTH = 6;
 
 export interface OpenJournalEntry {

@@ -12,18 +12,20 @@ import {SkeletonRows} from '../../components/Skeleton';
 import {Touchable} from '../../components/Touchable';
 import {usePremiumGate} from '../../components/usePremiumGate';
 import type {Queries} from '../../database/database';
-import {JOURNAL_TABLES, listJournalEntries} from '../../database/journal';
+import {
+  JOURNAL_PAGE_SIZE,
+  JOURNAL_TABLES,
+  listJournalEntries,
+} from '../../database/journal';
 import {useLiveQuery} from '../../database/useLiveQuery';
 import {GUTTER} from '../../helpers/theme';
-import {useNavigator} from '../../services/navigator';
+import {useNavigator, useScreenState} from '../../services/navigator';
 import {selectIsPremium} from '../../store/entitlement';
 import {useAppSelector} from '../../store/store';
 import {CrateArt} from './CrateArt';
 import {DigCard} from './DigCard';
 import {LockedDigRow} from './LockedDigRow';
 import {messages} from './messages';
-
-const PAGE_SIZE = 12;
 
 function EmptyJournal() {
   const {formatMessage} = useIntl();
@@ -60,15 +62,17 @@ function UnlockLink() {
 }
 
 function JournalContent() {
-  const navigator = useNavigator();
+  const {navigator, isFocused} = useScreenState();
   const runWithPremium = usePremiumGate();
   const isPremium = useAppSelector(selectIsPremium);
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(JOURNAL_PAGE_SIZE);
   const query = useCallback(
     (queries: Queries) => listJournalEntries(queries, {isPremium, limit}),
     [isPremium, limit],
   );
-  const {data: entries, error, retry} = useLiveQuery(query, JOURNAL_TABLES);
+  // A hidden Journal would otherwise reload for each sleeve flipped in a dig.
+  const tables = isFocused ? JOURNAL_TABLES : [];
+  const {data: entries, error, retry} = useLiveQuery(query, tables);
 
   if (entries === undefined) {
     return error ? <ErrorState onRetry={retry} /> : <SkeletonRows />;
@@ -101,7 +105,7 @@ function JournalContent() {
       }
       // By default the list would keep its position, hiding a new dig above it.
       maintainVisibleContentPosition={{disabled: true}}
-      onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
+      onEndReached={() => setLimit(entries.length + JOURNAL_PAGE_SIZE)}
       contentContainerStyle={styles.content}
     />
   );
