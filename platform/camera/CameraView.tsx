@@ -44,7 +44,6 @@ export function CameraView(props: CameraViewProps) {
       resizeMode="cover"
       // A TextureView, which follows screen transitions and rounded corners.
       implementationMode="compatible"
-      allowHapticsAndSystemSoundsPlayback
       onPreviewStarted={countStart}
       onInterruptionEnded={countStart}
       onError={onError}
