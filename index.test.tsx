@@ -9,6 +9,9 @@ import {createFakeOpSqliteDatabase} from './dev/testing/fakeOpSqlite';
 import {createTestCatalog} from './dev/testing/testCatalog';
 import {openNodeSqlDriver} from './tools/node/sqlDriver';
 
+// With an empty cache, the first render transpiles most of the app.
+jest.setTimeout(180_000);
+
 // Only device libraries are replaced. Every module of the app is the real one.
 jest.mock('@invertase/react-native-apple-authentication', () => ({
   appleAuth: {isSupported: true},

@@ -18,6 +18,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// With an empty cache, the first render transpiles most of the app.
+jest.setTimeout(180_000);
+
 function listScreens() {
   return screen.UNSAFE_getAllByType(AppRoot).map(root => root.props);
 }
