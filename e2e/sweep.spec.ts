@@ -77,7 +77,7 @@ test(
     await phone.pressButton(/^Pink Moon/);
     await phone.pressButton(/^Edit/);
     await phone.pressButton('Change album');
-    await phone.screen.getByRole('searchbox').fill('portishead dummy');
+    await phone.screen.getByRole('textbox').fill('portishead dummy');
     await phone.getButton(/Dummy/).first().click();
     await phone.pressButton('Save');
     await phone.pressButton('Back');

@@ -55,6 +55,14 @@ describe('tracking', () => {
     expect(texts).toEqual(getNames(TEST_RELEASES.slice(0, 6)));
   });
 
+  it('ignores a spine that leans out of the frame', async () => {
+    const spines = shelf.slice(0, 2).map(spine => ({...spine, leanDegrees: 5}));
+
+    const {texts} = await scanFrames([createTestFrame(spines, 0)]);
+
+    expect(texts).toEqual(['Nick Drake Pink Moon']);
+  });
+
   it('keeps two copies side by side as two', async () => {
     const releases = [0, 1, 2, 3, 3, 4, 5, 6, 7].map(
       index => TEST_RELEASES[index],

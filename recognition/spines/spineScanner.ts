@@ -52,11 +52,11 @@ function getReadings(track: Track): SpineReading[] {
     .map(direction => ({text: track.texts[direction], direction}));
 }
 
-/** The frame's edge cuts such a spine's print, which then reads as noise. */
-function isAtEdge(spine: Spine, frame: Frame): boolean {
-  return spine.lines.some(({center, slope, length, thickness}) => {
-    const margin = thickness + (Math.abs(slope) * length) / 2;
-    return center.x < margin || center.x > frame.width - margin;
+/** The frame's edge cuts such a spine, so its print is incomplete or reads as noise. */
+function isAtEdge({axis, thickness}: Spine, frame: Frame): boolean {
+  return [0, frame.height].some(y => {
+    const x = getAxisX(axis, y);
+    return x < thickness || x > frame.width - thickness;
   });
 }
 
