@@ -22,7 +22,7 @@ test('a preview plays beside its credit', async ({phone}) => {
     )
     .toBeGreaterThan(1);
   await expect(
-    phone.screen.getByText(/provided courtesy of iTunes/),
+    phone.screen.getByText('Provided courtesy of iTunes'),
   ).toBeVisible();
 });
 

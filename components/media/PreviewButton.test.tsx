@@ -101,7 +101,7 @@ it('credits iTunes and links to Apple Music', async () => {
     await screen.findByLabelText('Listen to First on Apple Music'),
   );
 
-  expect(screen.getByText(/provided courtesy of iTunes/)).toBeOnTheScreen();
+  expect(screen.getByText('Provided courtesy of iTunes')).toBeOnTheScreen();
   expect(openUrl).toHaveBeenCalledWith('first.html');
 });
 

@@ -42,7 +42,10 @@ export function PreviewCredit({release}: {release: ReleaseFields}) {
         <AppText variant="captionStrong" numberOfLines={1}>
           {trackTitle}
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={1.3}>
           {formatMessage(messages.itunesCredit)}
         </AppText>
       </View>

@@ -7,7 +7,7 @@ export const messages = defineScopedMessages('media', {
   previewOffline: 'Preview needs a connection',
   noPreview: 'No preview',
   previewFailed: 'The preview didn’t load. Try again in a moment.',
-  itunesCredit: 'Preview provided courtesy of iTunes',
+  itunesCredit: 'Provided courtesy of iTunes',
   appleMusic: 'Apple Music',
   listenOnAppleMusic: 'Listen to {title} on Apple Music',
   discogsCredit: 'Data provided by Discogs.',

@@ -41,7 +41,9 @@ export function usePreviewPlayback(releaseId: number | null) {
   const isOnline = useAppSelector(selectIsOnline);
   useEffect(
     // Runs on unmount and whenever one of the dependencies changes.
-    () => () => void dispatch(stopPreview(ownerId)),
+    () => () => {
+      dispatch(stopPreview(ownerId));
+    },
     [dispatch, ownerId, releaseId, isFocused, isAppActive, isOnline],
   );
 

@@ -9,7 +9,7 @@ export function createBrowserAudioPlayer(): AudioPlayer {
       const addListener = (type: string, listener: () => void) =>
         audio.addEventListener(type, listener, {signal: listeners.signal});
       // A load failure also fires `error`; an interrupted play() is expected.
-      const resume = () => void audio.play().catch(() => undefined);
+      const resume = () => audio.play().catch(() => undefined);
 
       addListener('timeupdate', () => {
         if (!audio.paused) {
@@ -23,7 +23,7 @@ export function createBrowserAudioPlayer(): AudioPlayer {
       addListener('pause', () => onEvent({type: 'paused'}));
       addListener('ended', () => onEvent({type: 'ended'}));
       addListener('error', () => onEvent({type: 'failed'}));
-      resume();
+      void resume();
 
       return {
         pause: () => audio.pause(),

@@ -1,5 +1,6 @@
 import {SERVER_URL} from '../../dev/addresses';
 import {captureScreen} from '../support/captureScreen';
+import {nameSleeve, startDig} from '../support/dig';
 import {openDiscogs, openRecord, signInWithDiscogs} from '../support/discogs';
 import {findSampleReleases, test} from '../support/phone';
 
@@ -70,4 +71,12 @@ test('preview and tracklist', async ({phone}) => {
     .getByText('Data provided by Discogs.')
     .scrollIntoViewIfNeeded();
   await captureScreen(phone.page, 'media-tracklist');
+});
+
+test('preview on the Dig card', async ({phone}) => {
+  await startDig(phone, 'Type');
+  await nameSleeve(phone, 'Type', MOON);
+  await phone.pressButton('Play a preview of Pink Moon');
+  await phone.getButton('Pause the preview of Pink Moon').waitFor();
+  await captureScreen(phone.page, 'media-dig-card');
 });

@@ -8,7 +8,7 @@ interface Lists {
 }
 
 /** A user of the fake Discogs that no other test shares. */
-export class DiscogsUser {
+class DiscogsUser {
   readonly username = `collector-${randomUUID().slice(0, 8)}`;
   private url = `${SERVER_URL}/dev/discogs-accounts/${this.username}`;
 

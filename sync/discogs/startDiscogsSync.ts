@@ -1,4 +1,3 @@
-import {selectSignedInUserId} from '../../store/account';
 import {
   selectDiscogsConnection,
   selectOwnImport,
@@ -9,6 +8,7 @@ import {
 import type {AppRuntime} from '../../store/runtime';
 import type {RootState} from '../../store/store';
 import {requestSync, selectLastSyncedAt} from '../../store/syncStatus';
+import {runWhileSignedIn} from '../accountTask';
 import {observeStore} from '../observeStore';
 import {startRetryingTask} from '../retryingTask';
 import {applyImport} from './applyImport';
@@ -131,21 +131,5 @@ function startAccountTask(runtime: AppRuntime): () => void {
  * server's progress, pulls what Discogs changed and applies a finished import.
  */
 export function startDiscogsSync(runtime: AppRuntime): () => void {
-  let stopAccountTask: (() => void) | null = null;
-
-  function switchAccount(userId: string | null): void {
-    stopAccountTask?.();
-    stopAccountTask = userId === null ? null : startAccountTask(runtime);
-  }
-
-  switchAccount(selectSignedInUserId(runtime.store.getState()));
-  const stopObserving = observeStore(
-    runtime.store,
-    selectSignedInUserId,
-    switchAccount,
-  );
-  return () => {
-    stopObserving();
-    switchAccount(null);
-  };
+  return runWhileSignedIn(runtime.store, () => startAccountTask(runtime));
 }
