@@ -84,3 +84,13 @@ test('a lapse locks the older dig that is on screen', async ({phone}) => {
   await expect(phone.getButton('Unlock with Premium')).toBeVisible();
   await expect(phone.screen.getByText('Every sleeve')).toBeHidden();
 });
+
+test('the journal loads pages until the screen is full', async ({phone}) => {
+  await phone.page.setViewportSize({width: 390, height: 2400});
+  await phone.launchApp({isOnline: false});
+  await Promise.all(Array.from({length: 7}, () => phone.loadSampleData()));
+
+  await phone.selectTab('Journal');
+
+  await expect(getLockedDigs(phone)).toHaveCount(20);
+});
