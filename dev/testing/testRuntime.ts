@@ -25,7 +25,10 @@ export async function createTestRuntime({
   runtime.store.dispatch(setOnline(isOnline));
   // An infinite `gcTime` sets no timer, so Jest can exit.
   const queryClient = new QueryClient({
-    defaultOptions: {queries: {gcTime: Infinity, retry: false}},
+    defaultOptions: {
+      queries: {gcTime: Infinity, retry: false},
+      mutations: {gcTime: Infinity},
+    },
   });
   return {...runtime, services, queryClient};
 }
