@@ -26,6 +26,20 @@ export async function assertCoverModelVersion(catalog: Catalog): Promise<void> {
   }
 }
 
+export async function loadIndexedCovers(
+  catalog: Catalog,
+  rows: [releaseId: number, code: Uint8Array][],
+): Promise<IndexedCover[]> {
+  const codes = new Map(rows);
+  const releases = await catalog.getReleases([...codes.keys()]);
+  return releases.map(release => ({
+    code: codes.get(release.releaseId) as Uint8Array,
+    release,
+    recordId: null,
+  }));
+}
+
+/** Searches in SQLite, which suits a phone: native speed and no heap. */
 export function createCatalogCoverSource(catalog: Catalog): CoverSource {
   return {
     async findNearest(code, limit) {
@@ -38,13 +52,7 @@ export function createCatalogCoverSource(catalog: Catalog): CoverSource {
          order by vec_distance_hamming(vec_bit(code), vec_bit(?)) limit ?`,
         [code, limit],
       );
-      const codes = new Map(rows as [number, Uint8Array][]);
-      const releases = await catalog.getReleases([...codes.keys()]);
-      return releases.map(release => ({
-        code: codes.get(release.releaseId) as Uint8Array,
-        release,
-        recordId: null,
-      }));
+      return loadIndexedCovers(catalog, rows as [number, Uint8Array][]);
     },
   };
 }

@@ -20,6 +20,21 @@ export function getEmbeddingSimilarity(
   return sum;
 }
 
+/** Returns the weighted mean of `embeddings`, scaled to unit length. */
+export function averageEmbeddings(
+  embeddings: readonly Float32Array[],
+  weights: readonly number[],
+): Float32Array {
+  const sum = new Float32Array(EMBEDDING_LENGTH);
+  embeddings.forEach((embedding, embeddingIndex) => {
+    for (let index = 0; index < EMBEDDING_LENGTH; index++) {
+      sum[index] += embedding[index] * weights[embeddingIndex];
+    }
+  });
+  const norm = Math.sqrt(getEmbeddingSimilarity(sum, sum));
+  return sum.map(value => value / norm);
+}
+
 /** Returns the sign bits of `embedding`, which is what an index stores. */
 export function getCoverCode(embedding: Float32Array): Uint8Array {
   const code = new Uint8Array(CODE_BYTE_COUNT);
@@ -37,9 +52,12 @@ export function getCodeSimilarity(
   code: Uint8Array,
 ): number {
   let sum = 0;
-  for (let index = 0; index < EMBEDDING_LENGTH; index++) {
-    const isPositive = (code[index >> 3] >> (index & 7)) & 1;
-    sum += isPositive ? embedding[index] : -embedding[index];
+  let index = 0;
+  for (let byteIndex = 0; byteIndex < CODE_BYTE_COUNT; byteIndex++) {
+    // The added ninth bit ends the loop, which saves a counter.
+    for (let bits = code[byteIndex] | 256; bits > 1; bits >>= 1) {
+      sum += bits & 1 ? embedding[index++] : -embedding[index++];
+    }
   }
   return sum / OWN_CODE_PRODUCT;
 }

@@ -62,6 +62,23 @@ export function getCenteredSquare({width, height}: Size): Rectangle {
   };
 }
 
+/** Moves the left, top, right and bottom sides inwards by shares of a side. */
+export function insetSides(
+  outline: Quadrilateral,
+  [left, top, right, bottom]: number[],
+): Quadrilateral {
+  const homography = getHomography(outline);
+  const inner = {
+    x: left,
+    y: top,
+    width: 1 - left - right,
+    height: 1 - top - bottom,
+  };
+  return mapCorners(getCorners(inner), corner =>
+    projectPoint(homography, corner),
+  );
+}
+
 /** Renumbers the corners so that the one at `firstIndex` comes first. */
 export function shiftCorners(
   quadrilateral: Quadrilateral,

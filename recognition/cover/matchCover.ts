@@ -1,16 +1,17 @@
 import type {Catalog} from '../catalog/catalog';
 import type {Quadrilateral} from '../frame';
 import {createCatalogCoverSource, type CoverSource} from './coverIndex';
-import {getCenteredSquare, getCorners, shiftCorners} from './geometry';
+import {getCenteredSquare, getCorners} from './geometry';
 import {matchEmbedding, type EmbeddingMatch} from './matchEmbedding';
 import {measureSharpness} from './sharpness';
 import {
   embedView,
-  findOutlines,
+  detectOutlines,
   readScaledFrame,
   type CoverModel,
   type PixelSource,
 } from './views';
+import {ViewSearch} from './viewSearch';
 
 export interface CoverMatcher extends CoverModel {
   catalog: Catalog;
@@ -22,32 +23,42 @@ export interface CoverMatch extends EmbeddingMatch {
   embedding: Float32Array;
   /** That view in frame pixels, from the art's top left. Null if not in view. */
   quadrilateral: Quadrilateral | null;
-  /** False for a frame that is blank or blurred by motion. */
+  /** False for a frame that is blurred, or has no match and no clear outline. */
   isSleeveInView: boolean;
 }
 
 /** The frame is scaled to this, so a sleeve is a little larger than a view. */
 const IMAGE_SHORT_SIDE = 256;
 const MIN_SHARPNESS = 0.05;
-const UPRIGHT_OUTLINE_COUNT = 5;
-const TURNED_OUTLINE_COUNT = 3;
+const MIN_OUTLINE_CONFIDENCE = 0.47;
+const QUICK_OUTLINE_COUNT = 3;
+const OUTLINE_COUNT = 6;
+const TURNED_OUTLINE_COUNT = 2;
+const MIN_REFINED_MARGIN = 0.08;
+const REFINEMENT_STEP = 0.07;
 
-/** Returns the views to try, likeliest first: a sleeve is usually upright. */
-function listViews(outlines: Quadrilateral[], viewfinder: Quadrilateral) {
-  const uprightViews = [
-    ...outlines.slice(0, UPRIGHT_OUTLINE_COUNT),
-    viewfinder,
-  ];
-  const turnedViews = uprightViews
-    .slice(0, TURNED_OUTLINE_COUNT)
-    .flatMap(corners => [1, 3, 2].map(turns => shiftCorners(corners, turns)));
-  return [...uprightViews, ...turnedViews];
+/** A sleeve is usually upright, so only the likeliest outlines try every turn. */
+async function searchThoroughly(search: ViewSearch, outlines: Quadrilateral[]) {
+  await search.tryOutlines(outlines, [0]);
+  await search.tryOutlines(outlines.slice(0, TURNED_OUTLINE_COUNT), [1, 3, 2]);
+  const {turnCount} = search.getBestMatch();
+  if (turnCount !== 0) {
+    await search.tryOutlines(outlines.slice(TURNED_OUTLINE_COUNT), [turnCount]);
+  }
+  const best = search.getBestMatch();
+  if (best.status !== 'matched' && best.margin >= MIN_REFINED_MARGIN) {
+    await search.refineView(best, [REFINEMENT_STEP]);
+  }
 }
 
-/** Tries views of the sleeve in `frame` until one matches an indexed cover. */
+/**
+ * Tries views of the sleeve in `frame` until one matches an indexed cover. Each
+ * costs one index search: at most 27, or 4 upright ones if not `isThorough`.
+ */
 export async function matchCover(
   matcher: CoverMatcher,
   frame: PixelSource,
+  {isThorough = true} = {},
 ): Promise<CoverMatch> {
   const scaledFrame = await readScaledFrame(frame, IMAGE_SHORT_SIDE);
   const viewfinder = getCorners(getCenteredSquare(frame));
@@ -61,26 +72,30 @@ export async function matchCover(
     createCatalogCoverSource(matcher.catalog),
     ...(matcher.personalCovers ? [matcher.personalCovers] : []),
   ];
-  const matches: CoverMatch[] = [];
-  const outlines = await findOutlines(matcher, frame);
-  for (const quadrilateral of listViews(outlines, viewfinder)) {
-    const embedding = await embedView(matcher, scaledFrame, quadrilateral);
-    const match = await matchEmbedding(sources, embedding);
-    const viewMatch = {
-      ...match,
-      embedding,
-      quadrilateral,
-      isSleeveInView: true,
-    };
-    // No candidate at all means that the indexes are empty.
-    if (match.status === 'matched' || match.candidates.length === 0) {
-      return viewMatch;
-    }
-    matches.push(viewMatch);
-  }
-  const best = matches.reduce((first, second) =>
-    second.margin > first.margin ? second : first,
-  );
-  const [{embedding, quadrilateral}] = matches;
-  return best.status === 'unknown' ? {...best, embedding, quadrilateral} : best;
+  const detections = await detectOutlines(matcher, frame);
+  const outlines = [
+    ...detections.slice(0, OUTLINE_COUNT).map(({corners}) => corners),
+    viewfinder,
+  ];
+  const search = new ViewSearch(matcher, sources, scaledFrame);
+  await (isThorough
+    ? searchThoroughly(search, outlines)
+    : search.tryOutlines(outlines.slice(0, QUICK_OUTLINE_COUNT), [0]));
+  await search.tryMeanView();
+
+  const best = search.getBestMatch();
+  const {status, candidates, margin} = best;
+  const {embedding, quadrilateral} =
+    status === 'unknown' ? search.matches[0] : best;
+  const isSleeveInView =
+    status !== 'unknown' ||
+    detections.some(({confidence}) => confidence >= MIN_OUTLINE_CONFIDENCE);
+  return {
+    status,
+    candidates,
+    margin,
+    embedding,
+    quadrilateral: isSleeveInView ? quadrilateral : null,
+    isSleeveInView,
+  };
 }

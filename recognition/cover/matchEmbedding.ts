@@ -9,10 +9,13 @@ export interface CoverCandidate {
   score: number;
 }
 
-export interface EmbeddingMatch {
+export interface CoverResult {
   status: MatchStatus;
   /** Distinct albums, best first; too weak to offer when `status` is unknown. */
   candidates: CoverCandidate[];
+}
+
+export interface EmbeddingMatch extends CoverResult {
   /** How far the best album stands out from look-alikes, in similarity. */
   margin: number;
 }
@@ -21,22 +24,22 @@ interface RankedCover extends IndexedCover {
   similarity: number;
 }
 
-const SHORTLIST_LENGTH = 24;
+const SHORTLIST_LENGTH = 16;
 /** Ranks 2 to 5 show how similar unrelated albums are to this query. */
 const BACKGROUND_RANK_COUNT = 4;
 /** Stands in for the look-alikes that a small index does not hold. */
 const MIN_BACKGROUND_SIMILARITY = 0.25;
-const MATCH_MARGIN = 0.16;
-const UNSURE_MARGIN = 0.11;
+const MATCH_MARGIN = 0.15;
+const UNSURE_MARGIN = 0.1;
 /** A runner-up this close to the leader may be the same design in a series. */
 const MIN_LEAD = 0.1;
 const TIED_SCORE = 0.7;
 const SCORE_SLOPE = 15;
 
-/** A logistic curve that crosses `MATCH_THRESHOLD` at `MATCH_MARGIN`. */
-function getScore(margin: number): number {
+/** A logistic curve that crosses `MATCH_THRESHOLD` at `matchMargin`. */
+function getScore(margin: number, matchMargin: number): number {
   const thresholdOdds = MATCH_THRESHOLD / (1 - MATCH_THRESHOLD);
-  const odds = thresholdOdds * Math.exp(SCORE_SLOPE * (margin - MATCH_MARGIN));
+  const odds = thresholdOdds * Math.exp(SCORE_SLOPE * (margin - matchMargin));
   return odds / (1 + odds);
 }
 
@@ -71,6 +74,7 @@ function getBackgroundSimilarity(albums: RankedCover[]): number {
 export async function matchEmbedding(
   sources: readonly CoverSource[],
   embedding: Float32Array,
+  matchMargin = MATCH_MARGIN,
 ): Promise<EmbeddingMatch> {
   const code = getCoverCode(embedding);
   const shortlists = await Promise.all(
@@ -87,7 +91,7 @@ export async function matchEmbedding(
       release: pickReleaseFields(release),
       recordId,
       score: Math.min(
-        getScore(similarity - background),
+        getScore(similarity - background, matchMargin),
         isTied || similarity < bestSimilarity ? TIED_SCORE : 1,
       ),
     }));

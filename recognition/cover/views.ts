@@ -1,5 +1,5 @@
 import type {Frame, Quadrilateral, RgbaImage} from '../frame';
-import {DETECTION_SHORT_SIDE} from './detectSleeves';
+import {DETECTION_SHORT_SIDE, type Detection} from './detectSleeves';
 import type {CoverEmbedder} from './embedder';
 import {getCorners, mapCorners, orientUpright} from './geometry';
 import type {CoverImageProcessor} from './imageProcessor';
@@ -39,11 +39,11 @@ export async function readScaledFrame(
 }
 
 /** Returns the likely outlines of a sleeve, upright and in frame pixels. */
-export async function findOutlines(
+export async function detectOutlines(
   {imageProcessor}: CoverModel,
   frame: PixelSource,
   shortSide = DETECTION_SHORT_SIDE,
-): Promise<Quadrilateral[]> {
+): Promise<Detection[]> {
   const frameShortSide = Math.min(frame.width, frame.height);
   const maxSide = Math.round(frameShortSide * MAX_DETECTION_ASPECT_RATIO);
   const width = Math.min(frame.width, maxSide);
@@ -59,14 +59,15 @@ export async function findOutlines(
     },
   );
   const detections = await imageProcessor.detectSleeves(image);
-  return detections.map(({corners}) =>
-    orientUpright(
+  return detections.map(({corners, confidence}) => ({
+    confidence,
+    corners: orientUpright(
       mapCorners(corners, ({x, y}) => ({
         x: frame.width / 2 + x / scale,
         y: frame.height / 2 + y / scale,
       })),
     ),
-  );
+  }));
 }
 
 /** Returns the embedding of `corners`, which are in frame pixels. */

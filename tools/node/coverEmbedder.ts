@@ -57,7 +57,7 @@ async function loadRuntime(): Promise<void> {
 }
 
 export async function loadNodeCoverEmbedder(
-  modelPath = COVER_MODEL_PATH,
+  modelPath = path.join(__dirname, '../..', COVER_MODEL_PATH),
 ): Promise<CoverEmbedder> {
   await (getGlobalLiteRtPromise() ?? loadRuntime());
   const model = await loadAndCompile(new Uint8Array(readFileSync(modelPath)), {

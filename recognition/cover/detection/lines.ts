@@ -20,7 +20,7 @@ const OFFSET_SPACING = 1.5;
 /** An edge pixel votes for lines up to this many angle steps from its own. */
 const VOTE_SPREAD = 3;
 /** It supports lines up to this many steps from its own. */
-const SUPPORT_SPREAD = 9;
+const SUPPORT_SPREAD = 12;
 const MIN_VOTES = 12;
 const PEAK_COUNT = 70;
 const LINE_COUNT = 32;
@@ -154,7 +154,8 @@ function isSameLine(first: Line, second: Line): boolean {
   const cosine = getCosine(first, second);
   return (
     Math.abs(cosine) > 0.997 &&
-    Math.abs(first.offset - Math.sign(cosine) * second.offset) < 3.1
+    Math.abs(first.offset - Math.sign(cosine) * second.offset) <
+      2 * OFFSET_SPACING
   );
 }
 

@@ -22,10 +22,10 @@ interface Side {
   quality: number;
 }
 
-/** Perspective makes opposite sides converge by up to about 28 degrees. */
-const MIN_OPPOSITE_COSINE = 0.88;
-/** Adjacent sides meet at 55 degrees or more. */
-const MAX_ADJACENT_COSINE = 0.57;
+/** Perspective makes opposite sides converge by up to about 33 degrees. */
+const MIN_OPPOSITE_COSINE = 0.84;
+/** Adjacent sides meet at 49 degrees or more. */
+const MAX_ADJACENT_COSINE = 0.66;
 /** These two are shares of the image's short side. */
 const MIN_SIDE_LENGTH = 0.28;
 const MAX_CORNER_OVERHANG = 0.15;
@@ -119,9 +119,9 @@ function getConfidence(
   const area = Math.min((width * height) / (shortSide * shortSide), 0.8);
   return (
     (top.quality * bottom.quality * left.quality * right.quality) ** 0.25 *
-    area ** 0.1 *
+    area ** 0.07 *
     aspectRatio ** 0.15 *
-    Math.exp(-2 * (x * x + y * y) - taper * taper)
+    Math.exp(-2 * (x * x + y * y) - 0.7 * taper * taper)
   );
 }
 

@@ -1,8 +1,9 @@
-import {createCatalogCoverSource} from '@riffle/recognition/cover/coverIndex';
+import type {CoverSource} from '@riffle/recognition/cover/coverIndex';
 import type {CoverEmbedder} from '@riffle/recognition/cover/embedder';
 import {inlineCoverImageProcessor} from '@riffle/recognition/cover/imageProcessor';
 import {lookCloser} from '@riffle/recognition/cover/lookCloser';
 import {matchEmbedding} from '@riffle/recognition/cover/matchEmbedding';
+import {loadMemoryCoverSource} from '@riffle/recognition/cover/memoryCoverIndex';
 import {workerData} from 'piscina';
 import {loadNodeCoverEmbedder} from '../../../tools/node/coverEmbedder';
 import {loadImageFrame} from '../../../tools/node/imageFrame';
@@ -17,13 +18,17 @@ const {catalogPath, modelPath} = workerData as Pick<
   'catalogPath' | 'modelPath'
 >;
 const loadCatalog = createCatalogLoader(catalogPath);
+let covers: CoverSource | undefined;
 let embedder: CoverEmbedder | undefined;
+
+async function loadCovers(): Promise<CoverSource> {
+  return (covers ??= await loadMemoryCoverSource(await loadCatalog()));
+}
 
 export async function identifyEmbedding(
   embedding: Float32Array,
 ): Promise<NamingReply> {
-  const source = createCatalogCoverSource(await loadCatalog());
-  return toNamingReply(await matchEmbedding([source], embedding));
+  return toNamingReply(await matchEmbedding([await loadCovers()], embedding));
 }
 
 /** Resolves to null when `jpeg` cannot be decoded. */
@@ -38,6 +43,7 @@ export async function identifyPhoto(
   const match = await lookCloser(
     {
       catalog: await loadCatalog(),
+      covers: await loadCovers(),
       embedder,
       imageProcessor: inlineCoverImageProcessor,
       recognizeText: async image =>

@@ -1,4 +1,4 @@
-import type {EmbeddingMatch} from '@riffle/recognition/cover/matchEmbedding';
+import type {CoverResult} from '@riffle/recognition/cover/matchEmbedding';
 import {Type, type Static, type TSchema} from 'typebox';
 
 const createNullable = <Schema extends TSchema>(schema: Schema) =>
@@ -25,10 +25,7 @@ export const NamingReplySchema = Type.Object({
 
 export type NamingReply = Static<typeof NamingReplySchema>;
 
-export function toNamingReply({
-  status,
-  candidates,
-}: Pick<EmbeddingMatch, 'status' | 'candidates'>): NamingReply {
+export function toNamingReply({status, candidates}: CoverResult): NamingReply {
   return {
     status,
     candidates:

@@ -1,0 +1,117 @@
+import type {Quadrilateral} from '../frame';
+import type {CoverSource} from './coverIndex';
+import {averageEmbeddings} from './embedding';
+import {insetSides, shiftCorners} from './geometry';
+import {matchEmbedding, type EmbeddingMatch} from './matchEmbedding';
+import {embedView, type CoverModel, type ScaledFrame} from './views';
+
+export interface ViewMatch extends EmbeddingMatch {
+  embedding: Float32Array;
+  /** In frame pixels, starting at the top left of the art. */
+  quadrilateral: Quadrilateral;
+  /** Quarter turns clockwise from upright. */
+  turnCount: number;
+}
+
+/** A view with 0.07 more margin than another weighs twice as much. */
+const WEIGHT_PER_MARGIN = 10;
+/** A narrower match may be a chance one that a later view would beat. */
+const DECISIVE_MARGIN = 0.22;
+
+function findBestMatch(matches: readonly ViewMatch[]): ViewMatch {
+  return matches.reduce((best, match) =>
+    match.margin > best.margin ? match : best,
+  );
+}
+
+/** Matches views of one frame against the indexes, and remembers each result. */
+export class ViewSearch {
+  readonly matches: ViewMatch[] = [];
+
+  constructor(
+    private readonly model: CoverModel,
+    private readonly sources: readonly CoverSource[],
+    private readonly scaledFrame: ScaledFrame,
+    private readonly matchMargin?: number,
+  ) {}
+
+  getBestMatch(): ViewMatch {
+    return findBestMatch(this.matches);
+  }
+
+  /** Tries each upright outline at each turn count, until it is settled. */
+  async tryOutlines(
+    outlines: readonly Quadrilateral[],
+    turnCounts: readonly number[],
+  ): Promise<void> {
+    for (const outline of outlines) {
+      for (const turnCount of turnCounts) {
+        if (this.isSettled()) {
+          return;
+        }
+        const quadrilateral = shiftCorners(outline, turnCount);
+        const embedding = await embedView(
+          this.model,
+          this.scaledFrame,
+          quadrilateral,
+        );
+        await this.tryEmbedding({embedding, quadrilateral, turnCount});
+      }
+    }
+  }
+
+  /** Moves each side of a view in and out, keeping the moves that raise its margin. */
+  async refineView(
+    start: ViewMatch,
+    stepShares: readonly number[],
+  ): Promise<void> {
+    let best = start;
+    for (const step of stepShares) {
+      for (let side = 0; side < 4; side++) {
+        const outline = shiftCorners(best.quadrilateral, 4 - best.turnCount);
+        const moves = [step, -step].map(inset =>
+          insetSides(
+            outline,
+            [0, 1, 2, 3].map(index => (index === side ? inset : 0)),
+          ),
+        );
+        const firstIndex = this.matches.length;
+        await this.tryOutlines(moves, [best.turnCount]);
+        best = findBestMatch([best, ...this.matches.slice(firstIndex)]);
+      }
+    }
+  }
+
+  /** Each view is misaligned in its own way, so their mean is often truer. */
+  async tryMeanView(): Promise<void> {
+    if (this.isSettled()) {
+      return;
+    }
+    const {quadrilateral, turnCount} = this.getBestMatch();
+    const views = this.matches.filter(match => match.turnCount === turnCount);
+    const embedding = averageEmbeddings(
+      views.map(view => view.embedding),
+      views.map(view => Math.exp(WEIGHT_PER_MARGIN * view.margin)),
+    );
+    await this.tryEmbedding({embedding, quadrilateral, turnCount});
+  }
+
+  /** True once a view is decisive, or has shown the indexes to be empty. */
+  private isSettled(): boolean {
+    return this.matches.some(
+      ({margin, candidates}) =>
+        margin >= DECISIVE_MARGIN || candidates.length === 0,
+    );
+  }
+
+  private async tryEmbedding(
+    view: Omit<ViewMatch, keyof EmbeddingMatch>,
+  ): Promise<void> {
+    const match = await matchEmbedding(
+      this.sources,
+      view.embedding,
+      this.matchMargin,
+    );
+    this.matches.push({...view, ...match});
+  }
+}
