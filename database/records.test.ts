@@ -16,7 +16,7 @@ it('returns an added record as it was stored', async () => {
   expect(await getRecord(database.reader, record.id)).toEqual(record);
 });
 
-it('adds more records than one statement can hold', async () => {
+it('adds more records than one batch holds', async () => {
   await addTestRecords(database, ...Array(1500).fill({status: 'wanted'}));
 
   expect(await countRecords(database.reader, {status: 'wanted'})).toBe(1500);

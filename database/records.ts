@@ -8,6 +8,7 @@ import {
 import type {Queries} from './database';
 import {records, type VinylRecord} from './schema/records';
 import {createRowStamp, getDeletionStamp, getNextUpdatedAt} from './syncedRows';
+import {upsertRows} from './upsertRows';
 
 type DerivedColumns = Pick<
   VinylRecord,
@@ -22,7 +23,7 @@ export type RecordDraft = RecordChanges &
   ReleaseFields &
   Pick<VinylRecord, 'status' | 'source'>;
 
-// 200 rows of 30 columns stay well below SQLite's 32,766 parameters.
+// Small enough to keep the screen and its progress bar moving.
 const INSERT_BATCH_SIZE = 200;
 
 // Changing only these must not queue the record for sync.
@@ -98,7 +99,7 @@ export async function addRecords(
     const batch = drafts
       .slice(start, start + INSERT_BATCH_SIZE)
       .map(createRecord);
-    await transaction.insert(records).values(batch);
+    await upsertRows(transaction, records, batch);
     addedRecords.push(...batch);
     onProgress?.(addedRecords.length);
   }

@@ -87,9 +87,7 @@ export function RecordBrowser({
         <EmptyState
           art="search"
           title={formatMessage(messages.noResultsTitle)}
-          body={formatMessage(messages.noResultsBody, {
-            query: searchQuery.trim(),
-          })}>
+          body={formatMessage(messages.noResultsBody)}>
           <Button variant="secondary" icon="plus" {...noResultsAction} />
         </EmptyState>
       ) : (

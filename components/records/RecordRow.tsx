@@ -11,11 +11,12 @@ import {
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {ReleaseRow} from '../ReleaseRow';
+import {isPressingUnknown} from './pressing';
 import {useRecordActions, type RecordAction} from './useRecordActions';
 
 const DRAWER_ITEM_WIDTH = 104;
 // With less room than this, in points of unscaled text, the title needs it all.
-const MIN_WIDTH_FOR_CATALOG_NO = 280;
+const MIN_WIDTH_FOR_CATALOG_NO = 340;
 
 interface RecordRowProps {
   record: VinylRecord;
@@ -64,7 +65,8 @@ export function RecordRow({record, statusIcon}: RecordRowProps) {
       </View>
     ),
   });
-  const hasRoomForCatalogNo = width / fontScale >= MIN_WIDTH_FOR_CATALOG_NO;
+  const showsCatalogNo =
+    width / fontScale >= MIN_WIDTH_FOR_CATALOG_NO && !isPressingUnknown(record);
 
   return (
     <Drawer
@@ -84,7 +86,7 @@ export function RecordRow({record, statusIcon}: RecordRowProps) {
           release={record}
           badge={
             <>
-              {hasRoomForCatalogNo && record.catalogNo !== null && (
+              {showsCatalogNo && record.catalogNo !== null && (
                 <AppText
                   variant="mono"
                   color="textMuted"

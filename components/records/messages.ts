@@ -6,8 +6,7 @@ export const messages = defineScopedMessages('records', {
   matchCount:
     '{count, number} of {total, plural, one {# record} other {# records}}',
   noResultsTitle: 'Nothing found',
-  noResultsBody:
-    'No artist, title, label or catalogue number here matches “{query}”.',
+  noResultsBody: 'Check the spelling, or try fewer words.',
   edit: 'Edit',
   remove: 'Remove',
   moveToShelf: 'Move to shelf',

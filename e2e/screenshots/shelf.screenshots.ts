@@ -72,10 +72,10 @@ test('shelf', async ({phone, page}) => {
   await getSearchBox(phone).fill('no such record');
   await captureScreen(page, 'shelf-no-results');
   await executeSql(phone, 'alter table records rename to unavailable');
-  await getSearchBox(phone).fill('');
+  await getSearchBox(phone).fill('no such');
   await captureScreen(page, 'shelf-error');
   await blockDatabase(phone);
-  await phone.pressButton('Try again');
+  await page.evaluate(() => window.preview.openScreen('Shelf', {}));
   await captureScreen(page, 'shelf-loading');
 });
 

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {fieldMessages} from '../../components/records/messages';
+import {isPressingUnknown} from '../../components/records/pressing';
 import {SectionTitle} from '../../components/SectionTitle';
 import {MAX_RATING} from '../../database/recordsLimits';
 import type {VinylRecord} from '../../database/schema/records';
@@ -76,7 +77,7 @@ export function RecordFacts({record}: {record: VinylRecord}) {
           </View>
         ))}
       </Card>
-      {!record.isPressingConfirmed && record.releaseId !== null && (
+      {isPressingUnknown(record) && (
         <AppText variant="caption" color="textMuted">
           {intl.formatMessage(messages.pressingHint)}
         </AppText>

@@ -6,6 +6,7 @@ import {SleeveWithDisc} from '../../components/cover/SleeveWithDisc';
 import {PreviewButton} from '../../components/media/PreviewButton';
 import {PreviewCredit} from '../../components/media/PreviewCredit';
 import {useIsPreviewPlaying} from '../../components/media/useIsPreviewPlaying';
+import {isPressingUnknown} from '../../components/records/pressing';
 import type {VinylRecord} from '../../database/schema/records';
 import {joinDetails} from '../../helpers/format';
 import {commonMessages} from '../../i18n/commonMessages';
@@ -18,9 +19,6 @@ export function RecordHeading({record}: {record: VinylRecord}) {
   const {formatMessage} = useIntl();
   const {width} = useWindowDimensions();
   const isPlaying = useIsPreviewPlaying(record.releaseId);
-  // Until the pressing is checked, these fields may be another pressing's.
-  const isPressingUnknown =
-    record.releaseId !== null && !record.isPressingConfirmed;
   return (
     <>
       <SleeveWithDisc
@@ -46,7 +44,7 @@ export function RecordHeading({record}: {record: VinylRecord}) {
       </View>
       <View style={styles.pressing}>
         <OutcomeChip outcome={record.status} />
-        {isPressingUnknown ? (
+        {isPressingUnknown(record) ? (
           <Chip
             label={formatMessage(commonMessages.pressingNotChecked)}
             color="textMuted"
