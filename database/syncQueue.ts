@@ -1,17 +1,8 @@
-import {
-  and,
-  asc,
-  count,
-  eq,
-  inArray,
-  isNotNull,
-  notExists,
-  sql,
-} from 'drizzle-orm';
+import {and, count, eq, inArray, isNotNull, notExists, sql} from 'drizzle-orm';
 import type {Queries} from './database';
 import {syncQueue} from './schema/syncQueue';
 import {
-  pickSyncedFields,
+  getFieldColumns,
   SYNCED_TABLE_NAMES,
   SYNCED_TABLES,
   type Change,
@@ -57,40 +48,60 @@ export async function countPendingChanges(queries: Queries): Promise<number> {
   return (await getQueueCounts(queries)).pendingCount;
 }
 
-/** Returns the current state of the `limit` longest-queued rows. */
-export async function getQueuedChanges(
-  transaction: Queries,
+async function getQueuedTableChanges(
+  queries: Queries,
+  tableName: SyncedTableName,
   limit: number,
 ): Promise<QueuedChange[]> {
-  const entries = await transaction
-    .select()
+  const table = SYNCED_TABLES[tableName];
+  const {id, updatedAt, deletedAt} = table;
+  const fieldColumns = getFieldColumns(tableName);
+  const fieldEntries = Object.entries(fieldColumns);
+  // Raw values, because Drizzle's row mapping costs more than the query.
+  const rows = await queries
+    .select({
+      sequenceNumber: syncQueue.sequenceNumber,
+      id,
+      updatedAt,
+      deletedAt,
+      ...fieldColumns,
+    })
     .from(syncQueue)
+    .innerJoin(table, matchQueueEntry(tableName))
     .where(isPending)
-    .orderBy(asc(syncQueue.sequenceNumber))
-    .limit(limit);
-  const queuedChanges: QueuedChange[] = [];
-  for (const tableName of SYNCED_TABLE_NAMES) {
-    const sequenceNumbersById = new Map(
-      entries
-        .filter(entry => entry.tableName === tableName)
-        .map(entry => [entry.rowId, entry.sequenceNumber]),
-    );
-    const table = SYNCED_TABLES[tableName];
-    const rows = await transaction
-      .select()
-      .from(table)
-      .where(inArray(table.id, [...sequenceNumbersById.keys()]));
-    for (const row of rows) {
-      const fields =
-        row.deletedAt === null ? pickSyncedFields(tableName, row) : null;
-      const {id, updatedAt} = row;
-      queuedChanges.push({
-        sequenceNumber: sequenceNumbersById.get(id)!,
-        change: {table: tableName, id, updatedAt, fields} as Change,
+    .limit(limit)
+    .values();
+
+  return rows.map(
+    ([sequenceNumber, rowId, rowUpdatedAt, rowDeletedAt, ...values]) => {
+      const fields: Record<string, unknown> = {};
+      fieldEntries.forEach(([name, column], index) => {
+        const value = values[index];
+        fields[name] = value === null ? null : column.mapFromDriverValue(value);
       });
-    }
+      const change = {
+        table: tableName,
+        id: rowId,
+        updatedAt: rowUpdatedAt,
+        fields: rowDeletedAt === null ? fields : null,
+      };
+      return {sequenceNumber, change: change as Change};
+    },
+  );
+}
+
+/** Returns the current state of up to `limit` queued rows. */
+export async function getQueuedChanges(
+  queries: Queries,
+  limit: number,
+): Promise<QueuedChange[]> {
+  let entries: QueuedChange[] = [];
+  for (const tableName of SYNCED_TABLE_NAMES) {
+    entries = entries.concat(
+      await getQueuedTableChanges(queries, tableName, limit - entries.length),
+    );
   }
-  return queuedChanges;
+  return entries;
 }
 
 /** A row that was edited since `entries` were read stays queued. */

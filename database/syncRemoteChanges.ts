@@ -40,7 +40,7 @@ function createRow(change: Change): Record<string, unknown> {
     id: change.id,
     updatedAt: change.updatedAt,
     deletedAt: null,
-    ...pickSyncedFields(change.table, change.fields!),
+    ...pickSyncedFields<unknown>(change.table, change.fields!),
     ...(change.table === 'records' && getDerivedColumns(change.fields!)),
   };
 }

@@ -1,3 +1,5 @@
+import {getTableColumns} from 'drizzle-orm';
+import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import type {components} from '../api/schema';
 import {corrections} from './schema/corrections';
 import {digItems, digs} from './schema/digs';
@@ -62,11 +64,18 @@ const FIELD_NAMES: {[Name in SyncedTableName]: FieldName<Name>[]} = {
   ],
 };
 
-export function pickSyncedFields(
+export function pickSyncedFields<Value>(
   tableName: SyncedTableName,
-  row: Record<string, unknown>,
-): Record<string, unknown> {
+  row: Record<string, Value>,
+): Record<string, Value> {
   return Object.fromEntries(
     FIELD_NAMES[tableName].map(name => [name, row[name]]),
+  );
+}
+
+export function getFieldColumns(tableName: SyncedTableName) {
+  return pickSyncedFields<SQLiteColumn>(
+    tableName,
+    getTableColumns(SYNCED_TABLES[tableName]),
   );
 }

@@ -1,7 +1,7 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {countPendingChanges} from '../database/syncQueue';
 import {SYNCED_TABLES} from '../database/syncedTables';
-import {expireSession, selectSignedInUserId} from '../store/account';
+import {expireSession} from '../store/account';
 import type {AppRuntime} from '../store/runtime';
 import {
   completeSync,
@@ -9,6 +9,7 @@ import {
   selectSyncRequestCount,
   setSyncPhase,
 } from '../store/syncStatus';
+import {runWhileSignedIn} from './accountTask';
 import {observeStore} from './observeStore';
 import {startRetryingTask} from './retryingTask';
 import {synchronize} from './syncEngine';
@@ -69,27 +70,15 @@ function startAccountSync(
 /** Keeps the phone and the signed-in account in sync. */
 export function startSync(runtime: AppRuntime): () => void {
   const {api, store} = runtime;
-  let stopAccountSync: (() => void) | null = null;
-
-  function switchAccount(userId: string | null): void {
-    stopAccountSync?.();
-    stopAccountSync =
-      userId === null ? null : startAccountSync(runtime, userId);
-  }
-
-  switchAccount(selectSignedInUserId(store.getState()));
-  const stopObservingAccount = observeStore(
-    store,
-    selectSignedInUserId,
-    switchAccount,
+  const stopAccountSync = runWhileSignedIn(store, userId =>
+    startAccountSync(runtime, userId),
   );
   const stopObservingSession = api.onSessionExpired(() =>
     store.dispatch(expireSession()),
   );
 
   return () => {
-    stopObservingAccount();
     stopObservingSession();
-    switchAccount(null);
+    stopAccountSync();
   };
 }

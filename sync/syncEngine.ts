@@ -106,17 +106,12 @@ async function pushInParts(
 }
 
 async function pushChanges(context: SyncContext): Promise<void> {
-  // One transaction, so that each row is read together with its queue entry.
   const getBatch = () =>
-    context.database.write(transaction =>
-      getQueuedChanges(transaction, MAX_BATCH_SIZE),
-    );
-  for (
-    let batch = await getBatch();
-    batch.length > 0;
-    batch = await getBatch()
-  ) {
+    getQueuedChanges(context.database.reader, MAX_BATCH_SIZE);
+  let batch = await getBatch();
+  while (batch.length > 0) {
     await pushInParts(context, batch);
+    batch = await getBatch();
   }
 }
 

@@ -101,7 +101,6 @@ interface SyncFixtures {
 /** `phoneA` and `phoneB` are signed in to the new account `email`. */
 export const test = baseTest.extend<SyncFixtures, {server: DevServer}>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     async ({}, provide) => {
       const server = await startDevServer();
       await provide(server);
@@ -109,7 +108,6 @@ export const test = baseTest.extend<SyncFixtures, {server: DevServer}>({
     },
     {scope: 'worker'},
   ],
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   email: ({}, provide) => provide(createEmail()),
   phoneA: async ({server, email}, provide) =>
     provide(await createPhone(server, email)),

@@ -5,7 +5,7 @@ export const messages = defineScopedMessages('account', {
 
   signInTitle: 'Your shelf on every phone',
   signInBody:
-    'A free account syncs your records, wantlist and digs. Photos stay on this phone.',
+    'A free account syncs your records, wantlist and digs. Spine photos stay on this phone.',
   expiredTitle: 'Sign in again',
   expiredBody:
     'Your session{name, select, none {} other { as {name}}} has ended. Your changes are safe on this phone and will sync once you’re back.',
@@ -13,8 +13,7 @@ export const messages = defineScopedMessages('account', {
   continueWithGoogle: 'Continue with Google',
   continueWithDiscogs: 'Continue with Discogs',
   continueWithEmail: 'Continue with email',
-  signInOffline:
-    'Signing in needs a connection. Everything else works without one.',
+  signInOffline: 'Signing in needs a connection. Your shelf works without one.',
   privacy: 'How Riffle handles your data',
   staySignedOut: 'Stay signed out',
 

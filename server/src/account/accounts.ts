@@ -19,7 +19,7 @@ export type Identity = Pick<
   'provider' | 'subject' | 'displayName' | 'encryptedAppleRefreshToken'
 >;
 
-export const accountColumns = {
+const accountColumns = {
   userId: accounts.id,
   provider: accounts.provider,
   displayName: accounts.displayName,
