@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import express from 'express';
 import {METRO_URL, PREVIEW_PORT} from './addresses';
 
-export const PREVIEW_BUNDLE_URL = `${METRO_URL}/dev/preview/main.bundle?platform=web&dev=true`;
+const PREVIEW_BUNDLE_URL = `${METRO_URL}/dev/preview/main.bundle?platform=web&dev=true`;
 
 /** Serves the preview's pages and the files that a phone build bundles. */
 export async function startPreviewServer(catalogPath: string): Promise<void> {

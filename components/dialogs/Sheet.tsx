@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
-import {ScrollView} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ScrollView} from 'react-native-gesture-handler';
+import {useReducedMotion} from 'react-native-reanimated';
 import {Dialog} from 'react-native-ui-lib';
 import {createStylesHook, GUTTER, radii, useTheme} from '../../helpers/theme';
 import {AppText} from '../AppText';
@@ -25,7 +25,7 @@ export function Sheet({
 }: SheetProps) {
   const styles = useStyles();
   const theme = useTheme();
-  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Dialog
       testID="sheet"
@@ -37,10 +37,9 @@ export function Sheet({
       ignoreBackgroundPress={hasTextInput}
       width="96%"
       modalProps={{overlayBackgroundColor: theme.scrim, 'aria-label': title}}
-      containerStyle={[
-        styles.sheet,
-        {marginTop: insets.top + 8, marginBottom: insets.bottom + 8},
-      ]}>
+      useSafeArea
+      disableAnimation={isMotionReduced}
+      containerStyle={styles.sheet}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
@@ -57,6 +56,8 @@ export function Sheet({
 const useStyles = createStylesHook(theme => ({
   sheet: {
     maxHeight: '85%',
+    marginTop: 8,
+    marginBottom: 8,
     borderRadius: radii.sheet,
     backgroundColor: theme.surface,
   },

@@ -55,5 +55,3 @@ export async function createBrowserServices() {
     globalErrors: browserGlobalErrors,
   } satisfies Services;
 }
-
-export type BrowserServices = Awaited<ReturnType<typeof createBrowserServices>>;

@@ -29,7 +29,7 @@ export async function startDig(
   await selectMode(phone, mode);
 }
 
-export async function typeName(
+async function typeName(
   phone: Phone,
   {artist, title}: CatalogRelease,
 ): Promise<void> {
