@@ -31,6 +31,7 @@ it.each([
   ['journal_mode', 'wal'],
   ['synchronous', 2],
   ['foreign_keys', 1],
+  ['temp_store', 2],
 ])('opens the user database with %s = %s', async (pragma, expected) => {
   const driver = await phoneSqlStorage.openUserDatabase();
 
@@ -54,4 +55,10 @@ it('opens the catalog read-only', async () => {
     name: 'catalog.sqlite',
     readOnly: true,
   });
+});
+
+it('opens the catalog with temp_store = 2', async () => {
+  const driver = await phoneSqlStorage.openCatalog();
+
+  expect(await driver.execute('pragma temp_store')).toEqual([[2]]);
 });

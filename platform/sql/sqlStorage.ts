@@ -3,7 +3,12 @@ import type {SqlValue} from '../../recognition/sql';
 import type {SqlDriver, SqlStorage} from '../../services/sql';
 import {prepareCatalogFile} from './catalogFile';
 
+// Before Android 13 SQLite finds no temporary directory, so a large sort or
+// statement journal would fail with SQLITE_IOERR_GETTEMPPATH.
+const TEMP_STORE_PRAGMA = 'pragma temp_store = memory';
+
 const USER_DATABASE_PRAGMAS = [
+  TEMP_STORE_PRAGMA,
   'pragma journal_mode = wal',
   // A committed transaction survives a power loss.
   'pragma synchronous = full',
@@ -38,6 +43,8 @@ export const phoneSqlStorage: SqlStorage = {
 
   async openCatalog() {
     const file = await prepareCatalogFile();
-    return createDriver(open({...file, readOnly: true}));
+    const driver = createDriver(open({...file, readOnly: true}));
+    await driver.execute(TEMP_STORE_PRAGMA);
+    return driver;
   },
 };
