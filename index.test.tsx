@@ -40,6 +40,7 @@ jest.mock('react-native-keychain', () => ({
   getGenericPassword: async () => false,
 }));
 jest.mock('react-native-nitro-image', () => ({}));
+jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -47,7 +48,6 @@ jest.mock(
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
-jest.mock('react-native-vision-camera-ocr-plus', () => ({}));
 
 require('react-native').NativeModules.StoreBilling = {
   getPurchases: async () => [],

@@ -11,7 +11,7 @@ import {phoneCamera} from './camera';
 const mockScanImage = jest.fn();
 
 jest.mock('react-native-blob-util', () => ({}));
-jest.mock('react-native-vision-camera-ocr-plus', () => ({}));
+jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   createBarcodeScanner: () => ({scanCodesInImageAsync: mockScanImage}),
 }));

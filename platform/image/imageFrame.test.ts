@@ -1,12 +1,15 @@
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import {PhotoRecognizer} from 'react-native-vision-camera-ocr-plus';
 import sharp from 'sharp';
 import {FakeNitroImage} from '../../dev/testing/fakeNitroImage';
 import {consumeImage} from './imageFrame';
 
+const mockRecognizePhoto = jest.fn();
+
 jest.mock('react-native-blob-util', () => ({fs: {unlink: jest.fn()}}));
-jest.mock('react-native-vision-camera-ocr-plus', () => ({
-  PhotoRecognizer: jest.fn(),
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: {
+    createHybridObject: () => ({recognizePhoto: mockRecognizePhoto}),
+  },
 }));
 
 /** Each pixel's red is its column and its green is its row. */
@@ -25,7 +28,7 @@ function createImage(width = 100, height = 200) {
 }
 
 function setRecognizedLines(lines) {
-  PhotoRecognizer.mockResolvedValue({blocks: [{lines}]});
+  mockRecognizePhoto.mockResolvedValue({blocks: [{lines}]});
 }
 
 async function getJpegSize(bytes) {
@@ -90,9 +93,21 @@ describe('recognizeText', () => {
 
     await consumeImage(createImage(), frame => frame.recognizeText(view));
 
-    expect(PhotoRecognizer).toHaveBeenCalledWith({
-      uri: 'file:///cache/150x40.jpg',
-    });
+    expect(mockRecognizePhoto).toHaveBeenCalledWith(
+      '/cache/150x40.jpg',
+      'portrait',
+    );
+  });
+
+  it('reads every frame with one recognizer', async () => {
+    setRecognizedLines([]);
+
+    await consumeImage(createImage(), frame => frame.recognizeText());
+    await consumeImage(createImage(), frame => frame.recognizeText());
+
+    const [firstRecognizer, secondRecognizer] =
+      mockRecognizePhoto.mock.contexts;
+    expect(secondRecognizer).toBe(firstRecognizer);
   });
 
   it('returns corners in frame pixels, in reading order', async () => {
@@ -134,11 +149,11 @@ describe('recognizeText', () => {
   it('skips a view that is too small for ML Kit', async () => {
     await consumeImage(createImage(31, 200), frame => frame.recognizeText());
 
-    expect(PhotoRecognizer).not.toHaveBeenCalled();
+    expect(mockRecognizePhoto).not.toHaveBeenCalled();
   });
 
   it('deletes the temporary file when recognition fails', async () => {
-    PhotoRecognizer.mockRejectedValue(new Error('Cannot decode image'));
+    mockRecognizePhoto.mockRejectedValue(new Error('Cannot decode image'));
 
     const result = consumeImage(createImage(), frame => frame.recognizeText());
 

@@ -3,7 +3,7 @@ import {FakeNitroImage} from '../../dev/testing/fakeNitroImage';
 import {phoneImageLoader} from './imageLoader';
 
 jest.mock('react-native-blob-util', () => ({}));
-jest.mock('react-native-vision-camera-ocr-plus', () => ({}));
+jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-nitro-image', () => ({
   Images: {loadFromEncodedImageDataAsync: jest.fn()},
 }));
