@@ -1,19 +1,7 @@
 module.exports = {
   dependencies: {
-    // React Native's Gradle plugin qualifies only the first of a library's
-    // packages and imports none, so the other two would not compile.
-    'uilib-native': {
-      platforms: {
-        android: {
-          packageImportPath:
-            'import com.wix.reactnativeuilib.dynamicfont.DynamicFontPackage;',
-          packageInstance: [
-            'new DynamicFontPackage()',
-            'new com.wix.reactnativeuilib.highlighterview.HighlighterViewPackage()',
-            'new com.wix.reactnativeuilib.keyboardinput.KeyboardInputPackage(getApplication())',
-          ].join(', '),
-        },
-      },
-    },
+    // ui-lib's Dialog, Drawer and Switch use no native code. Linking this breaks
+    // the Android build (wix/react-native-ui-lib#3950) and adds keyboard listeners.
+    'uilib-native': {platforms: {android: null, ios: null}},
   },
 };

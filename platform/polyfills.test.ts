@@ -23,3 +23,11 @@ it.each([
 
   expect(intl.formatMessage(message, {count})).toBe(expectedText);
 });
+
+it("formats a date skeleton with the locale's hour cycle on Hermes", () => {
+  const {intl} = require('../i18n/intl');
+  const message = {id: 'time', defaultMessage: '{date, date, ::jmm}'};
+  const date = new Date(2027, 0, 9, 15, 30);
+
+  expect(intl.formatMessage(message, {date})).toBe('15:30');
+});

@@ -16,6 +16,9 @@ import {findDevelopmentSources} from './bundleSources';
 const OUTPUT_DIRECTORY = 'build/bundles';
 const PLATFORMS = ['ios', 'android'] as const;
 
+/** Excluded from autolinking in react-native.config.js. */
+const UNLINKED_PACKAGE = 'uilib-native';
+
 const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',
   linux: 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
@@ -114,8 +117,9 @@ function listLinkedPackages(platform: Platform): string[] {
 
 function checkAutolinking(platform: Platform): void {
   const linkedPackages = listLinkedPackages(platform);
-  const nativePackages = Object.keys(dependencies).filter(name =>
-    existsSync(`node_modules/${name}/android`),
+  const nativePackages = Object.keys(dependencies).filter(
+    name =>
+      name !== UNLINKED_PACKAGE && existsSync(`node_modules/${name}/android`),
   );
   const missingPackages = nativePackages.filter(
     name => !linkedPackages.includes(name),
