@@ -39,7 +39,9 @@ export function createDevProviderOptions(
 ): ProviderOptions {
   return {
     ...createLocalClients(database, `${publicUrl}/dev`, REQUESTS_PER_MINUTE),
-    jobQueue: createJobQueue(database, 'discogs'),
+    // Each development instance has a fake of its own, which would refuse the
+    // tokens in another instance's jobs.
+    jobQueue: createJobQueue(database, `discogs_${new URL(publicUrl).port}`),
     publicUrl,
     isReturnUrlAllowed: returnUrl =>
       returnUrl === APP_RETURN_URL ||
