@@ -43,6 +43,7 @@ async function main(): Promise<void> {
 
   await concurrently(
     isServerInstalled ? [metroCommand, serverCommand] : [metroCommand],
+    {killOthersOn: 'failure'},
   ).result;
   process.exit();
 }
