@@ -1,4 +1,5 @@
 import type {Point, Size} from '../../recognition/frame';
+import {escapeMarkup} from '../escapeMarkup';
 import {END_MARGIN, SLEEVE_HEIGHT, type ShelfSpine} from './shelfLayout';
 
 export interface ShelfCamera extends Size {
@@ -11,10 +12,6 @@ export interface ShelfCamera extends Size {
 const BACKGROUND = '#17120f';
 const BOARD = '#2b2019';
 
-function escapeXml(text: string): string {
-  return text.replace(/[<>&]/g, character => `&#${character.charCodeAt(0)};`);
-}
-
 function renderSpine(spine: ShelfSpine): string {
   const {width, height, fontSize} = spine;
   const textTransform =
@@ -24,14 +21,14 @@ function renderSpine(spine: ShelfSpine): string {
   const baseline = 0.33 * fontSize;
   const pieces = spine.pieces.map(
     (piece, index) =>
-      `<tspan dx="${index === 0 ? 0 : spine.pieceGap}">${escapeXml(piece)}</tspan>`,
+      `<tspan dx="${index === 0 ? 0 : spine.pieceGap}">${escapeMarkup(piece)}</tspan>`,
   );
   return `<g transform="translate(${spine.left} 0) rotate(${spine.leanDegrees})">
     <rect y="${-height}" width="${width}" height="${height}" rx="${width / 8}" fill="${spine.background}"/>
     <g transform="${textTransform}" fill="${spine.ink}" font-family="${spine.fontFamily}"
       font-size="${fontSize}" font-weight="${spine.isBold ? 700 : 400}" text-rendering="geometricPrecision">
       <text x="${spine.margin}" y="${baseline}">${pieces.join('')}</text>
-      <text x="${height - END_MARGIN}" y="${baseline}" text-anchor="end">${escapeXml(spine.endPiece)}</text>
+      <text x="${height - END_MARGIN}" y="${baseline}" text-anchor="end">${escapeMarkup(spine.endPiece)}</text>
     </g>
   </g>`;
 }
