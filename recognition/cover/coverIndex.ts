@@ -10,6 +10,8 @@ export interface IndexedCover {
 }
 
 export interface CoverSource {
+  /** Omitted by an index that is always treated as small. */
+  coverCount?: number;
   /** Returns the `limit` covers nearest to `code` in Hamming distance. */
   findNearest(code: Uint8Array, limit: number): Promise<IndexedCover[]>;
 }
@@ -42,6 +44,7 @@ export async function loadIndexedCovers(
 /** Searches in SQLite, which suits a phone: native speed and no heap. */
 export function createCatalogCoverSource(catalog: Catalog): CoverSource {
   return {
+    coverCount: catalog.info.coverCount,
     async findNearest(code, limit) {
       if (catalog.info.coverCount === 0) {
         return [];

@@ -61,6 +61,22 @@ it('lets an unsure cover choose among albums of one name', () => {
   expect([status, candidates[0].release.releaseId]).toEqual(['matched', 2]);
 });
 
+it('asks when two albums share both their cover and their name', () => {
+  const text = createTextMatch(
+    'matched',
+    0.99,
+    createRelease(1),
+    createRelease(2),
+  );
+  const candidates = [1, 2].flatMap(
+    releaseId => createCoverResult('unsure', releaseId, 0.7).candidates,
+  );
+
+  expect(combineMatches({status: 'unsure', candidates}, text).status).toBe(
+    'unsure',
+  );
+});
+
 it('asks when an unsure cover and unsure text disagree', () => {
   const text = createTextMatch('unsure', 0.6, createRelease(1));
 

@@ -73,20 +73,20 @@ export function combineMatches(
   text: TextMatch,
 ): CoverResult {
   const textAlbums = listTextAlbums(text);
-  const [leader] = cover.candidates;
-  const agreeingAlbum = textAlbums.find(
-    ({release}) =>
-      leader !== undefined &&
-      getAlbumKey(release) === getAlbumKey(leader.release),
-  );
   // The two signals are independent, so both are wrong far less often than one.
-  const agreed = agreeingAlbum && {
-    ...leader,
-    score: 1 - (1 - leader.score) * (1 - agreeingAlbum.score),
-  };
+  const agreed = cover.candidates.flatMap(candidate =>
+    textAlbums
+      .filter(
+        ({release}) => getAlbumKey(release) === getAlbumKey(candidate.release),
+      )
+      .map(({score}) => ({
+        ...candidate,
+        score: 1 - (1 - candidate.score) * (1 - score),
+      })),
+  );
   const candidates = getDistinctAlbums(
     [
-      ...(agreed ? [agreed] : []),
+      ...agreed,
       ...textAlbums,
       ...(cover.status === 'unknown' ? [] : cover.candidates),
     ].sort((first, second) => second.score - first.score),
@@ -95,7 +95,8 @@ export function combineMatches(
   if (candidates.length === 0) {
     return {status: 'unknown', candidates};
   }
-  const isMatched = candidates[0].score >= MATCH_THRESHOLD;
+  const isMatched =
+    candidates.filter(({score}) => score >= MATCH_THRESHOLD).length === 1;
   return {status: isMatched ? 'matched' : 'unsure', candidates};
 }
 

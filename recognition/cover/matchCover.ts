@@ -34,8 +34,13 @@ const MIN_OUTLINE_CONFIDENCE = 0.47;
 const QUICK_OUTLINE_COUNT = 3;
 const OUTLINE_COUNT = 6;
 const TURNED_OUTLINE_COUNT = 2;
-const MIN_REFINED_MARGIN = 0.08;
+const MIN_REFINED_MARGIN = 0.1;
 const REFINEMENT_STEP = 0.07;
+
+async function searchQuickly(search: ViewSearch, outlines: Quadrilateral[]) {
+  await search.tryOutlines(outlines.slice(0, QUICK_OUTLINE_COUNT), [0]);
+  await search.tryMeanView();
+}
 
 /** A sleeve is usually upright, so only the likeliest outlines try every turn. */
 async function searchThoroughly(search: ViewSearch, outlines: Quadrilateral[]) {
@@ -45,15 +50,17 @@ async function searchThoroughly(search: ViewSearch, outlines: Quadrilateral[]) {
   if (turnCount !== 0) {
     await search.tryOutlines(outlines.slice(TURNED_OUTLINE_COUNT), [turnCount]);
   }
+  await search.tryMeanView();
   const best = search.getBestMatch();
   if (best.status !== 'matched' && best.margin >= MIN_REFINED_MARGIN) {
     await search.refineView(best, [REFINEMENT_STEP]);
+    await search.tryMeanView();
   }
 }
 
 /**
  * Tries views of the sleeve in `frame` until one matches an indexed cover. Each
- * costs one index search: at most 27, or 4 upright ones if not `isThorough`.
+ * costs one index search: at most 28, or 4 upright ones if not `isThorough`.
  */
 export async function matchCover(
   matcher: CoverMatcher,
@@ -78,10 +85,7 @@ export async function matchCover(
     viewfinder,
   ];
   const search = new ViewSearch(matcher, sources, scaledFrame);
-  await (isThorough
-    ? searchThoroughly(search, outlines)
-    : search.tryOutlines(outlines.slice(0, QUICK_OUTLINE_COUNT), [0]));
-  await search.tryMeanView();
+  await (isThorough ? searchThoroughly : searchQuickly)(search, outlines);
 
   const best = search.getBestMatch();
   const {status, candidates, margin} = best;

@@ -27,10 +27,11 @@ interface RankedCover extends IndexedCover {
 const SHORTLIST_LENGTH = 16;
 /** Ranks 2 to 5 show how similar unrelated albums are to this query. */
 const BACKGROUND_RANK_COUNT = 4;
-/** Stands in for the look-alikes that a small index does not hold. */
-const MIN_BACKGROUND_SIMILARITY = 0.25;
-const MATCH_MARGIN = 0.15;
-const UNSURE_MARGIN = 0.1;
+const LARGE_INDEX_COVER_COUNT = 2000;
+/** The floor under those ranks. A small index lacks the look-alikes to raise it. */
+const MIN_BACKGROUND_SIMILARITY = {large: 0.25, small: 0.34};
+export const MATCH_MARGIN = 0.16;
+const UNSURE_MARGIN = 0.115;
 /** A runner-up this close to the leader may be the same design in a series. */
 const MIN_LEAD = 0.1;
 const TIED_SCORE = 0.7;
@@ -62,10 +63,17 @@ function rankAlbums(
   return [...albums.values()];
 }
 
-function getBackgroundSimilarity(albums: RankedCover[]): number {
+function getBackgroundSimilarity(
+  albums: RankedCover[],
+  sources: readonly CoverSource[],
+): number {
+  const isLarge = sources.some(
+    ({coverCount = 0}) => coverCount >= LARGE_INDEX_COVER_COUNT,
+  );
+  const floor = MIN_BACKGROUND_SIMILARITY[isLarge ? 'large' : 'small'];
   let sum = 0;
   for (let rank = 1; rank <= BACKGROUND_RANK_COUNT; rank++) {
-    sum += Math.max(albums[rank]?.similarity ?? 0, MIN_BACKGROUND_SIMILARITY);
+    sum += Math.max(albums[rank]?.similarity ?? 0, floor);
   }
   return sum / BACKGROUND_RANK_COUNT;
 }
@@ -81,7 +89,7 @@ export async function matchEmbedding(
     sources.map(source => source.findNearest(code, SHORTLIST_LENGTH)),
   );
   const albums = rankAlbums(shortlists.flat(), embedding);
-  const background = getBackgroundSimilarity(albums);
+  const background = getBackgroundSimilarity(albums, sources);
   const bestSimilarity = albums[0]?.similarity ?? 0;
   const margin = bestSimilarity - background;
   const isTied = bestSimilarity - (albums[1]?.similarity ?? 0) < MIN_LEAD;

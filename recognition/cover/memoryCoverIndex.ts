@@ -62,6 +62,7 @@ export async function loadMemoryCoverSource(
 
   const words = new Int32Array(codes.buffer);
   return {
+    coverCount,
     findNearest(code, limit) {
       const query = new Int32Array(Uint8Array.from(code).buffer);
       return loadIndexedCovers(

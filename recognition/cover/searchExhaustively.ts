@@ -12,7 +12,7 @@ import {ViewSearch, type ViewMatch} from './viewSearch';
 
 const IMAGE_SHORT_SIDE = 320;
 /** Above the phone's, because so many views give an impostor more chances. */
-const MATCH_MARGIN = 0.17;
+const EXHAUSTIVE_MATCH_MARGIN = 0.17;
 /** Each scale shows edges that the others miss. */
 const DETECTION_SCALES = [1, 0.7, 1.4];
 const OUTLINES_PER_SCALE = 6;
@@ -43,16 +43,23 @@ export async function searchExhaustively(
   );
 
   const scaledFrame = await readScaledFrame(frame, IMAGE_SHORT_SIDE);
-  const search = new ViewSearch(model, [covers], scaledFrame, MATCH_MARGIN);
+  const search = new ViewSearch(
+    model,
+    [covers],
+    scaledFrame,
+    EXHAUSTIVE_MATCH_MARGIN,
+  );
   await search.tryOutlines(outlines, [0]);
   await search.tryOutlines(outlines, [1, 3, 2]);
   await search.tryMeanView();
-  const promisingViews = [...search.matches]
-    .sort((first, second) => second.margin - first.margin)
-    .slice(0, REFINED_VIEW_COUNT);
-  for (const view of promisingViews) {
-    await search.refineView(view, REFINEMENT_STEPS);
+  if (search.getBestMatch().status !== 'matched') {
+    const promisingViews = [...search.matches]
+      .sort((first, second) => second.margin - first.margin)
+      .slice(0, REFINED_VIEW_COUNT);
+    for (const view of promisingViews) {
+      await search.refineView(view, REFINEMENT_STEPS);
+    }
+    await search.tryMeanView();
   }
-  await search.tryMeanView();
   return {outline: outlines[0], best: search.getBestMatch()};
 }

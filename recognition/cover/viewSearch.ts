@@ -2,7 +2,11 @@ import type {Quadrilateral} from '../frame';
 import type {CoverSource} from './coverIndex';
 import {averageEmbeddings} from './embedding';
 import {insetSides, shiftCorners} from './geometry';
-import {matchEmbedding, type EmbeddingMatch} from './matchEmbedding';
+import {
+  MATCH_MARGIN,
+  matchEmbedding,
+  type EmbeddingMatch,
+} from './matchEmbedding';
 import {embedView, type CoverModel, type ScaledFrame} from './views';
 
 export interface ViewMatch extends EmbeddingMatch {
@@ -17,6 +21,8 @@ export interface ViewMatch extends EmbeddingMatch {
 const WEIGHT_PER_MARGIN = 10;
 /** A narrower match may be a chance one that a later view would beat. */
 const DECISIVE_MARGIN = 0.22;
+/** Refinement also flatters a look-alike, so a match then needs more margin. */
+const REFINEMENT_PENALTY = 0.02;
 
 function findBestMatch(matches: readonly ViewMatch[]): ViewMatch {
   return matches.reduce((best, match) =>
@@ -27,12 +33,13 @@ function findBestMatch(matches: readonly ViewMatch[]): ViewMatch {
 /** Matches views of one frame against the indexes, and remembers each result. */
 export class ViewSearch {
   readonly matches: ViewMatch[] = [];
+  private marginPenalty = 0;
 
   constructor(
     private readonly model: CoverModel,
     private readonly sources: readonly CoverSource[],
     private readonly scaledFrame: ScaledFrame,
-    private readonly matchMargin?: number,
+    private readonly matchMargin = MATCH_MARGIN,
   ) {}
 
   getBestMatch(): ViewMatch {
@@ -65,6 +72,7 @@ export class ViewSearch {
     start: ViewMatch,
     stepShares: readonly number[],
   ): Promise<void> {
+    this.marginPenalty = REFINEMENT_PENALTY;
     let best = start;
     for (const step of stepShares) {
       for (let side = 0; side < 4; side++) {
@@ -110,7 +118,7 @@ export class ViewSearch {
     const match = await matchEmbedding(
       this.sources,
       view.embedding,
-      this.matchMargin,
+      this.matchMargin + this.marginPenalty,
     );
     this.matches.push({...view, ...match});
   }
