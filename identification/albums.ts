@@ -19,6 +19,14 @@ export function groupByAlbum<Release extends ReleaseFields>(
   return [...groups.values()];
 }
 
+/** Keeps the first occurrence of each album. */
+export function removeDuplicateAlbums<Item extends Album>(
+  albums: Item[],
+): Item[] {
+  const keys = albums.map(({release}) => getAlbumKey(release));
+  return albums.filter((_, index) => keys.indexOf(keys[index]) === index);
+}
+
 function findEarliestRelease(releases: CatalogRelease[]): CatalogRelease {
   return releases.reduce((earliest, release) =>
     (release.year ?? Infinity) < (earliest.year ?? Infinity)

@@ -3,8 +3,10 @@ import {deleteRecord} from '../database/records';
 import {createTestCatalog} from '../dev/testing/testCatalog';
 import {createTestDatabase} from '../dev/testing/testDatabase';
 import {addTestRecords} from '../dev/testing/testRecords';
+import {createAlbum} from './albums';
 import {identifyBarcode} from './identifyBarcode';
 import {identifyText, searchAlbums} from './identifyText';
+import {resolveAlbums} from './resolveAlbums';
 
 const BARCODE = '5012093712512';
 const ORIGINAL = {
@@ -160,6 +162,22 @@ describe('albums with the same name', () => {
     });
   });
 
+  it('lists a hand-typed record once when it may be either', async () => {
+    const sources = await createSources({artist: 'Weezer', title: 'Weezer'});
+    const groups = [BLUE_WEEZER, GREEN_WEEZER].map(release => ({
+      score: 0.7,
+      albums: [createAlbum(release, 0.7)],
+    }));
+
+    const {candidates} = await resolveAlbums(sources, groups);
+
+    expect(candidates.map(({release}) => release.masterId)).toEqual([
+      null,
+      20,
+      30,
+    ]);
+  });
+
   it('tells them apart by catalogue number', async () => {
     const sources = await createSources(BLUE_WEEZER);
 
@@ -177,6 +195,17 @@ describe('albums with the same name', () => {
 });
 
 describe('pressings', () => {
+  it("confirms a corrected barcode's pressing", async () => {
+    const sources = await createSources();
+    await sources.database.write(transaction =>
+      saveCorrection(transaction, BARCODE, {releaseId: 2, recordId: null}),
+    );
+
+    const {candidates} = await identifyBarcode(sources, BARCODE);
+
+    expect(candidates).toMatchObject([{isPressingConfirmed: true}]);
+  });
+
   it('leaves the pressing unconfirmed for a name alone', async () => {
     const {candidates} = await identifySpine(
       await createSources(),

@@ -1,5 +1,6 @@
 import {and, eq, isNull} from 'drizzle-orm';
 import {records} from '../database/schema/records';
+import {getAlbumKey} from '../recognition/release';
 import {createPressingAlbums} from './albums';
 import {identifyByCorrection} from './identifyByCorrection';
 import {isCopyOfAlbum} from './ownership';
@@ -11,14 +12,19 @@ export async function identifyBarcode(
   sources: IdentificationSources,
   barcode: string,
 ): Promise<Identification> {
-  const corrected = await identifyByCorrection(sources, barcode);
-  if (corrected !== null) {
-    return corrected;
-  }
   const albums = createPressingAlbums(
     await sources.catalog.findByBarcode(barcode),
     1,
   );
+  const corrected = await identifyByCorrection(sources, barcode);
+  if (corrected !== null) {
+    // A Correction chooses the album; the barcode still gives its pressings.
+    const [candidate] = corrected.candidates;
+    const album = albums.find(
+      ({release}) => getAlbumKey(release) === getAlbumKey(candidate.release),
+    );
+    return {...corrected, candidates: [{...candidate, ...album}]};
+  }
   const barcodeRecords = await sources.database.reader
     .select()
     .from(records)

@@ -1,11 +1,14 @@
 import {createPersonalNameSource} from '../database/personalNames';
-import {getAlbumKey} from '../recognition/release';
 import {
   matchText,
   type NameCandidate,
   type TextQuery,
 } from '../recognition/text/matchText';
-import {createNamedAlbums, createPressingAlbums} from './albums';
+import {
+  createNamedAlbums,
+  createPressingAlbums,
+  removeDuplicateAlbums,
+} from './albums';
 import {identifyByCorrection} from './identifyByCorrection';
 import {resolveAlbums, type AlbumGroup} from './resolveAlbums';
 import type {
@@ -69,10 +72,5 @@ export async function searchAlbums(
   const {candidates} = await resolveAlbums(sources, groups);
   const corrected =
     (await identifyByCorrection(sources, text))?.candidates ?? [];
-  const keys = [...corrected, ...candidates].map(({release}) =>
-    getAlbumKey(release),
-  );
-  return [...corrected, ...candidates].filter(
-    (_, index) => keys.indexOf(keys[index]) === index,
-  );
+  return removeDuplicateAlbums([...corrected, ...candidates]);
 }

@@ -1,6 +1,6 @@
 import type {VinylRecord} from '../database/schema/records';
 import {MATCH_THRESHOLD} from '../recognition/match';
-import {createRecordAlbum, groupByAlbum} from './albums';
+import {createRecordAlbum, groupByAlbum, removeDuplicateAlbums} from './albums';
 import {
   findRelatedRecords,
   getAlbumNameKey,
@@ -80,7 +80,7 @@ export async function resolveAlbums(
   const [leaders = [], ...others] = groups.map(group =>
     expandGroup(group, records),
   );
-  const candidates = [leaders, ...others].flat();
+  const candidates = removeDuplicateAlbums([leaders, ...others].flat());
   const isSure = leaders.length > 0 && groups[0].score >= MATCH_THRESHOLD;
   const isMatched = isSure && leaders.length === 1;
   return {
