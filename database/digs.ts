@@ -1,4 +1,4 @@
-import {and, asc, count, eq, isNull} from 'drizzle-orm';
+import {and, asc, count, eq, isNull, ne} from 'drizzle-orm';
 import type {Queries} from './database';
 import {getValue, removeValue, setValue} from './keyValues';
 import {digItems, digs, type Dig, type DigItem} from './schema/digs';
@@ -111,18 +111,25 @@ export async function getDigItem(
 /** Returns the dig's identified item for the album, if it has one. */
 export async function findAlbumItem(
   queries: Queries,
-  {digId, masterId, releaseId, recordId}: DigItemDraft,
+  {digId, masterId, releaseId, artist, title}: DigItemDraft,
 ): Promise<DigItem | null> {
-  const [column, id] =
+  // A hand-typed album is matched by name: "Got it" gives it a new record id.
+  const isHandTyped = and(
+    isNull(digItems.releaseId),
+    ne(digItems.outcome, 'unknown'),
+    eq(digItems.artist, artist),
+    eq(digItems.title, title),
+  );
+  const isAlbum =
     masterId !== null
-      ? [digItems.masterId, masterId]
+      ? eq(digItems.masterId, masterId)
       : releaseId !== null
-        ? [digItems.releaseId, releaseId]
-        : [digItems.recordId, recordId ?? ''];
+        ? eq(digItems.releaseId, releaseId)
+        : isHandTyped;
   const [item] = await queries
     .select()
     .from(digItems)
-    .where(and(belongsToDig(digId), eq(column, id)));
+    .where(and(belongsToDig(digId), isAlbum));
   return item ?? null;
 }
 
@@ -141,7 +148,7 @@ export async function addDigItem(
 export async function updateDigItem(
   transaction: Queries,
   id: string,
-  changes: Partial<Pick<DigItem, 'releaseId' | 'listenLater' | 'note'>>,
+  changes: Partial<DigItemDraft & Pick<DigItem, 'listenLater' | 'note'>>,
 ): Promise<void> {
   await transaction
     .update(digItems)

@@ -3,11 +3,10 @@ import {
   NEW,
   OWNED,
   OWNED_REISSUE,
+  UNKNOWN_BARCODE,
   WANTED,
 } from '../dev/testing/testDig';
 import {getPressingVerdict} from './pressing';
-
-const UNKNOWN_BARCODE = '9780201379624';
 
 it.each([
   ['one long pulse for an owned album', OWNED, ['long']],

@@ -1,6 +1,5 @@
 import type {Queries} from '../database/database';
 import {getValue, removeValue, setValue} from '../database/keyValues';
-import type {AlbumCandidate} from '../identification/types';
 import type {Evidence, MissCard} from './types';
 
 interface StoredCheck extends Omit<MissCard, 'evidence' | 'photo'> {
@@ -9,12 +8,6 @@ interface StoredCheck extends Omit<MissCard, 'evidence' | 'photo'> {
 
 function getStorageKey(digId: string): string {
   return `digChecks:${digId}`;
-}
-
-export function findWantedCandidate(
-  candidates: AlbumCandidate[],
-): AlbumCandidate | undefined {
-  return candidates.find(candidate => candidate.outcome === 'wanted');
 }
 
 export async function loadChecks(
@@ -40,8 +33,9 @@ export async function saveChecks(
     return removeValue(transaction, getStorageKey(digId));
   }
   const stored = checks.map(
-    ({kind, itemId, method, candidates, evidence}): StoredCheck => ({
+    ({kind, sleeveId, itemId, method, candidates, evidence}): StoredCheck => ({
       kind,
+      sleeveId,
       itemId,
       method,
       candidates,

@@ -2,18 +2,42 @@ import type {Queries} from '../database/database';
 import {addRecords, deleteRecord, restoreRecord} from '../database/records';
 import type {RecordStatus} from '../database/schema/records';
 import {findOwnership} from '../identification/ownership';
+import type {Album, Ownership} from '../identification/types';
+import {getPressingVerdict} from './pressing';
 import type {ResultCard} from './types';
 
-export type UndoChange = (transaction: Queries) => Promise<void>;
+type UndoChange = (transaction: Queries) => Promise<void>;
 
-/** Adds the card's album to the shelf or the wantlist. Owning it ends wanting it. */
+/** An owned album can be added again when it is also wanted, or is another pressing. */
+export function canAddRecord(
+  album: Album,
+  ownership: Ownership,
+  status: RecordStatus,
+): boolean {
+  if (status === 'wanted') {
+    return ownership.outcome === 'new';
+  }
+  return (
+    ownership.outcome !== 'owned' ||
+    ownership.wantlistEntries.length > 0 ||
+    getPressingVerdict(album, ownership) === 'different'
+  );
+}
+
+/**
+ * Adds the card's album to the shelf or the wantlist. Owning it ends wanting it.
+ * Resolves to null when it is already there.
+ */
 export async function addCardRecord(
   transaction: Queries,
   {candidate, evidence}: ResultCard,
   status: RecordStatus,
-): Promise<UndoChange> {
-  const {wantlistEntries} = await findOwnership(transaction, candidate);
-  const removedEntries = status === 'owned' ? wantlistEntries : [];
+): Promise<UndoChange | null> {
+  const ownership = await findOwnership(transaction, candidate);
+  if (!canAddRecord(candidate, ownership, status)) {
+    return null;
+  }
+  const removedEntries = ownership.wantlistEntries;
   for (const entry of removedEntries) {
     await deleteRecord(transaction, entry.id);
   }

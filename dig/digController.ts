@@ -1,52 +1,64 @@
 import type {DigSummary} from '../database/digs';
 import {identifyBarcode} from '../identification/identifyBarcode';
 import {identifyText} from '../identification/identifyText';
-import type {AlbumCandidate} from '../identification/types';
+import type {AlbumCandidate, Identification} from '../identification/types';
 import {parseBarcode} from '../recognition/barcode';
-import {getAlbumKey, type CatalogRelease} from '../recognition/release';
+import type {CatalogRelease} from '../recognition/release';
 import type {AppRuntime} from '../store/runtime';
 import {recordUsageEvent} from '../sync/usage';
+import {isCardOfAlbum} from './cards';
 import {DigScanner} from './digScanner';
 import {DigSession} from './digSession';
 import {DigStore} from './digStore';
+import {playOutcomeHaptics} from './haptics';
+import {withPressing} from './pressing';
 import {identifyPhoto} from './remoteNaming';
-import type {DigMode, MissCard, ResultCard} from './types';
+import {SightingTracker} from './sightings';
+import type {DigCard, DigMode, MissCard, ResultCard} from './types';
 
 /** The user's actions in a dig. Each one overrides any camera work in progress. */
 export class DigController {
   readonly store = new DigStore();
-  readonly session: DigSession;
   readonly scanner: DigScanner;
+  private readonly session: DigSession;
+  private readonly sightings = new SightingTracker();
+  private readonly answeredCards = new WeakSet<DigCard>();
 
   constructor(
     private readonly runtime: AppRuntime,
     digId: string,
   ) {
     this.session = new DigSession(runtime, this.store, digId);
-    this.scanner = new DigScanner(runtime, this.store, this.session);
+    this.scanner = new DigScanner(
+      runtime,
+      this.store,
+      this.session,
+      this.sightings,
+    );
+  }
+
+  restoreChecks(): Promise<void> {
+    return this.session.runExclusive(async () => {
+      for (const check of await this.session.restoreChecks()) {
+        this.sightings.addSighting([check.evidence], check);
+      }
+    });
   }
 
   /** A pressing check passes its `card`, so that the next reading adds to it. */
   setMode(mode: DigMode, card: ResultCard | null = null): void {
     this.scanner.dropPendingWork();
-    this.scanner.sightings.current = null;
+    this.sightings.reportedCard = card;
     this.store.setState({mode, card, nextCard: null, outline: null});
   }
 
   openCheck(check: MissCard): void {
-    this.store.setState({card: check, nextCard: null});
+    this.store.showCard(check);
   }
 
   /** `barcode` is given when the typed text was one. */
   pickTypedAlbum(album: AlbumCandidate, barcode?: string): Promise<void> {
-    const method = barcode === undefined ? 'typed' : 'barcode';
-    const candidate = {...album, score: 1};
-    return this.runAction(() =>
-      this.session.showResult(
-        {method, evidence: {barcode}, candidate, alternatives: []},
-        null,
-      ),
-    );
+    return this.showTypedResult([{...album, score: 1}], barcode);
   }
 
   /** Shows a result only when it is sure; otherwise the list on screen is the question. */
@@ -57,121 +69,155 @@ export class DigController {
       ? identifyText(this.runtime, {kind: 'typed', text})
       : identifyBarcode(this.runtime, barcode));
     if (isOutcomeCertain) {
-      const [candidate, ...alternatives] = candidates;
-      const method = barcode === undefined ? 'typed' : 'barcode';
-      await this.runAction(() =>
-        this.session.showResult(
-          {method, evidence: {barcode}, candidate, alternatives},
-          null,
-        ),
-      );
+      await this.showTypedResult(candidates, barcode);
     }
   }
 
   pickCandidate(card: MissCard, candidate: AlbumCandidate): Promise<void> {
-    return this.runAction(async () => {
-      await this.session.pickCandidate(card, candidate);
-      this.markIdentified(card);
+    return this.answerCard(card, async () => {
+      const result = {
+        method: card.method,
+        evidence: card.evidence,
+        learnedEvidence: card.evidence,
+        candidate: {...candidate, score: 1},
+        alternatives: card.candidates.filter(other => other !== candidate),
+      };
+      this.replaceCard(card, await this.session.saveResult(result, card));
+      this.playHaptics(candidate);
     });
   }
 
+  /** The user says that none of the candidates is the sleeve. Its entry stays, unnamed. */
   dismissCandidates(card: MissCard): Promise<void> {
-    return this.runAction(async () => {
-      this.markRejected(
-        card,
-        card.candidates,
-        await this.session.dismissCandidates(card),
-      );
+    return this.answerCard(card, async () => {
+      const miss = await this.session.saveMiss({...card, candidates: []}, card);
+      this.replaceCard(card, miss, card.candidates);
     });
   }
 
   rejectResult(card: ResultCard): Promise<void> {
-    return this.runAction(async () => {
-      const missCard = await this.session.rejectResult(card);
-      if (missCard !== null) {
-        this.markRejected(card, [card.candidate], missCard);
-      }
+    return this.answerCard(card, async () => {
+      const miss = await this.session.rejectResult(card);
+      // With no card, Type mode shows its list again.
+      const isBlank = miss.method === 'typed' && miss.candidates.length === 0;
+      this.replaceCard(card, isBlank ? null : miss, [card.candidate]);
     });
   }
 
   rememberPrecedingMiss(card: ResultCard, miss: MissCard): Promise<void> {
-    return this.runAction(async () => {
-      await this.session.rememberPrecedingMiss(card, miss);
-      this.markIdentified(miss);
+    return this.answerCard(card, async () => {
+      const updatedCard = await this.session.rememberMiss(card, miss);
+      this.answeredCards.add(miss);
+      this.sightings.replaceCard(miss, updatedCard);
+      this.store.updateCard(updatedCard);
     });
   }
 
   pickPressing(card: ResultCard, pressing: CatalogRelease): Promise<void> {
-    return this.runAction(() => this.session.pickPressing(card, pressing));
+    const candidate = withPressing(card.candidate, pressing);
+    return this.runAction(() =>
+      this.session.savePressing({...card, candidate}),
+    );
   }
 
-  /** Sends `photo` once. Resolves to false when the server finds nothing either. */
+  /**
+   * Sends `photo` once, and holds `card` meanwhile; later sleeves still buzz.
+   * Resolves to false when the server finds nothing either.
+   */
   async lookCloser(card: MissCard, photo: Uint8Array): Promise<boolean> {
-    this.scanner.isPaused = true;
-    this.scanner.dropPendingWork();
-    const {isOutcomeCertain, candidates} = await identifyPhoto(
-      this.runtime,
-      photo,
-    ).finally(() => {
-      this.scanner.isPaused = false;
-    });
-    const reading = {method: 'lookCloser', evidence: card.evidence} as const;
-    const [candidate, ...alternatives] = candidates;
-    await this.runAction(async () => {
-      if (isOutcomeCertain) {
-        await this.session.showResult(
-          {...reading, candidate, alternatives},
-          card,
-        );
-        this.markIdentified(card);
-      } else if (candidates.length > 0) {
-        this.markRejected(
-          card,
-          [],
-          await this.session.showMiss({...reading, candidates}, card),
-        );
+    const releaseCard = this.store.holdCard(card.sleeveId);
+    try {
+      const reply = await identifyPhoto(this.runtime, photo);
+      const isFound = reply.candidates.length > 0;
+      if (isFound) {
+        await this.answerCard(card, () => this.showPhotoReply(card, reply));
       }
-    });
-    return candidates.length > 0;
+      return isFound;
+    } finally {
+      releaseCard();
+    }
   }
 
   async finish(): Promise<DigSummary> {
-    const summary = await this.runAction(async () => {
-      const finalSummary = await this.session.finish();
-      this.scanner.isPaused = true;
-      this.scanner.dropPendingWork();
-      return finalSummary;
-    });
+    this.scanner.dropPendingWork();
+    const summary = await this.session.finish();
     await recordUsageEvent(this.runtime, 'digFinished');
     return summary;
   }
 
-  private runAction<Value>(work: () => Promise<Value>): Promise<Value> {
-    this.scanner.dropPendingWork();
-    return this.session.runExclusive(async () => {
-      const value = await work();
-      // The user's own action is shown even while the card is held.
-      this.store.showNextCard();
-      return value;
+  private showTypedResult(
+    [candidate, ...alternatives]: AlbumCandidate[],
+    barcode: string | undefined,
+  ): Promise<void> {
+    const method = barcode === undefined ? 'typed' : 'barcode';
+    const result = {
+      method,
+      evidence: {barcode},
+      candidate,
+      alternatives,
+    } as const;
+    return this.runAction(async () => {
+      if (!isCardOfAlbum(this.store.getState().card, candidate)) {
+        this.store.showCard(await this.session.saveResult(result, null));
+        this.playHaptics(candidate);
+      }
     });
   }
 
-  private markIdentified({evidence}: MissCard): void {
-    const sighting = this.scanner.sightings.find(evidence);
-    if (sighting !== undefined) {
-      Object.assign(sighting, {isIdentified: true, missCard: null});
+  private async showPhotoReply(
+    card: MissCard,
+    {isOutcomeCertain, candidates}: Identification,
+  ): Promise<void> {
+    const {card: shownCard, nextCard} = this.store.getState();
+    const isShown = shownCard?.sleeveId === card.sleeveId;
+    const reading = {method: 'lookCloser', evidence: card.evidence} as const;
+    const [candidate, ...alternatives] = candidates;
+    // With its card closed the reply stays a question, so a wanted one is a check.
+    const newCard = await (isShown && isOutcomeCertain
+      ? this.session.saveResult({...reading, candidate, alternatives}, card)
+      : this.session.saveMiss({...reading, candidates}, card));
+    this.sightings.replaceCard(card, newCard);
+    if (isShown) {
+      this.store.showCard(newCard);
+    }
+    const hasLaterSleeve =
+      nextCard !== null && nextCard.sleeveId !== card.sleeveId;
+    if (newCard.kind === 'result' && !hasLaterSleeve) {
+      this.playHaptics(candidate);
     }
   }
 
-  private markRejected(
-    {evidence}: MissCard | ResultCard,
-    rejectedCandidates: AlbumCandidate[],
-    missCard: MissCard,
+  private playHaptics({outcome}: AlbumCandidate): void {
+    playOutcomeHaptics(this.runtime.services.haptics, outcome);
+  }
+
+  private replaceCard(
+    oldCard: DigCard,
+    newCard: DigCard | null,
+    rejectedCandidates?: AlbumCandidate[],
   ): void {
-    const sighting = this.scanner.sightings.track(evidence);
-    Object.assign(sighting, {isIdentified: false, missCard});
-    rejectedCandidates.forEach(({release}) =>
-      sighting.rejectedAlbumKeys.add(getAlbumKey(release)),
-    );
+    this.sightings.replaceCard(oldCard, newCard, rejectedCandidates);
+    this.store.replaceCard(oldCard, newCard);
+  }
+
+  /** Skips `work` on a double tap, and for a miss that the camera has since named. */
+  private answerCard(card: DigCard, work: () => Promise<void>): Promise<void> {
+    return this.runAction(async () => {
+      if (this.answeredCards.has(card)) {
+        return;
+      }
+      const newestCard = this.store.findCard(card.sleeveId);
+      if (card.kind === 'miss' && newestCard?.kind === 'result') {
+        this.store.replaceCard(card, newestCard);
+      } else {
+        await work();
+      }
+      this.answeredCards.add(card);
+    });
+  }
+
+  private runAction(work: () => Promise<void>): Promise<void> {
+    this.scanner.dropPendingWork();
+    return this.session.runExclusive(work);
   }
 }

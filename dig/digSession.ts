@@ -1,42 +1,33 @@
 import {Mutex} from 'async-mutex';
+import {v4 as createUuid} from 'uuid';
 import type {Queries} from '../database/database';
 import {endDig, updateDigItem, type DigSummary} from '../database/digs';
 import type {AlbumCandidate} from '../identification/types';
-import {MAX_CANDIDATE_COUNT} from '../recognition/match';
-import {getAlbumKey, type CatalogRelease} from '../recognition/release';
 import {selectIsPremium} from '../store/entitlement';
 import type {AppRuntime} from '../store/runtime';
-import {findWantedCandidate, loadChecks, saveChecks} from './checks';
+import {findWantedCandidate, selectShownCandidates} from './cards';
+import {loadChecks, saveChecks} from './checks';
 import type {DigStore} from './digStore';
-import {playOutcomeHaptics} from './haptics';
 import {
-  removeMissEntry,
+  mergeMissEntry,
   removeResultEntry,
   saveMissEntry,
   saveResultEntry,
 } from './journalEntries';
 import {forgetSleeve, rememberSleeve} from './memory';
-import {withoutPressings, withPressing} from './pressing';
-import type {DigCard, MissCard, ResultCard} from './types';
+import {addsPressingDetail, withoutPressings} from './pressing';
+import type {MissCard, ResultCard} from './types';
 
 export type Result = Pick<
   ResultCard,
-  'method' | 'evidence' | 'candidate' | 'alternatives'
+  'method' | 'evidence' | 'learnedEvidence' | 'candidate' | 'alternatives'
 >;
 
-export function isCardOfAlbum(
-  card: DigCard | null,
-  candidate: AlbumCandidate,
-): card is ResultCard {
-  return (
-    card?.kind === 'result' &&
-    getAlbumKey(card.candidate.release) === getAlbumKey(candidate.release)
-  );
-}
+type Miss = Pick<MissCard, 'method' | 'evidence' | 'candidates' | 'photo'>;
 
-/** Keeps one dig's cards, its journal entries and the phone's memory in step. */
+/** Writes one dig's journal entries, checks and memory, one transaction a change. */
 export class DigSession {
-  private lastMiss: MissCard | null = null;
+  private isFinished = false;
   private readonly mutex = new Mutex();
 
   constructor(
@@ -45,140 +36,117 @@ export class DigSession {
     private readonly digId: string,
   ) {}
 
-  /** Runs `work` after every earlier task, so that two results never interleave. */
-  runExclusive<Value>(work: () => Promise<Value>): Promise<Value> {
-    return this.mutex.runExclusive(work);
+  /** Runs `work` after every earlier task, unless the dig has ended by then. */
+  runExclusive(work: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(() =>
+      this.isFinished ? undefined : work(),
+    );
   }
 
-  async restoreChecks(): Promise<void> {
-    this.store.setState({
-      checks: await loadChecks(this.runtime.database.reader, this.digId),
-    });
+  async restoreChecks(): Promise<MissCard[]> {
+    const checks = await loadChecks(this.runtime.database.reader, this.digId);
+    this.store.setState({checks});
+    return checks;
   }
 
-  /** Buzzes and shows `result`. `answeredMiss` was the same sleeve, so its entry goes. */
-  async showResult(
+  /** `answeredMiss` was the same sleeve, so its entry and its check go. */
+  saveResult(
     result: Result,
     answeredMiss: MissCard | null,
-  ): Promise<void> {
+  ): Promise<ResultCard> {
+    const {method, learnedEvidence} = result;
     const candidate = this.limitPressings(result);
-    playOutcomeHaptics(this.runtime.services.haptics, candidate.outcome);
-    const entry = await this.replaceMiss(answeredMiss, null, transaction =>
-      saveResultEntry(transaction, this.digId, result.method, candidate),
-    );
-    const isNamedByHand =
-      result.method === 'barcode' || result.method === 'typed';
-    const precedingMiss =
-      isNamedByHand && answeredMiss === null ? this.lastMiss : null;
-    this.lastMiss = null;
-    this.store.presentCard({
-      kind: 'result',
-      ...result,
-      ...entry,
-      candidate,
-      precedingMiss,
+    return this.writeCard(answeredMiss, async transaction => {
+      const entry = await saveResultEntry(
+        transaction,
+        this.digId,
+        method,
+        candidate,
+      );
+      await mergeMissEntry(transaction, answeredMiss, entry.itemId);
+      await rememberSleeve(transaction, learnedEvidence ?? {}, candidate);
+      return {
+        ...result,
+        ...entry,
+        kind: 'result',
+        sleeveId: answeredMiss?.sleeveId ?? createUuid(),
+        candidate,
+        precedingMiss: answeredMiss ? null : this.findPrecedingMiss(result),
+      };
     });
   }
 
-  /** Adds what a later reading of the same album says about its pressing. */
-  async refineResult(card: ResultCard, result: Result): Promise<void> {
-    const candidate = this.limitPressings(result);
-    const getIds = ({pressings}: AlbumCandidate) =>
-      pressings.map(({releaseId}) => releaseId).join();
-    if (
-      candidate.pressings.length > 0 &&
-      getIds(candidate) !== getIds(card.candidate)
-    ) {
-      await this.setCandidate(
-        {...card, evidence: {...card.evidence, ...result.evidence}},
-        candidate,
-      );
-    }
-  }
-
-  /** `earlierMiss` is this sleeve's previous card, which the new one replaces. */
-  async showMiss(
-    miss: Omit<MissCard, 'kind' | 'itemId'>,
-    earlierMiss: MissCard | null,
-  ): Promise<MissCard> {
-    const candidates = miss.candidates.slice(0, MAX_CANDIDATE_COUNT);
-    const itemId = await this.runtime.database.write(transaction =>
-      saveMissEntry(transaction, this.digId, miss.method, candidates),
-    );
-    const card: MissCard = {kind: 'miss', ...miss, candidates, itemId};
-    await this.replaceMiss(earlierMiss, card, async () => {});
-    this.reopenMiss(card);
-    return card;
-  }
-
-  reopenMiss(card: MissCard): void {
-    this.lastMiss = card;
-    this.store.presentCard(card);
-  }
-
-  async pickCandidate(
-    card: MissCard,
-    candidate: AlbumCandidate,
-  ): Promise<void> {
-    const {method, evidence} = card;
-    await this.runtime.database.write(transaction =>
-      rememberSleeve(transaction, evidence, candidate),
-    );
-    const alternatives = card.candidates.filter(other => other !== candidate);
-    await this.showResult(
-      {method, evidence, candidate: {...candidate, score: 1}, alternatives},
-      card,
-    );
-  }
-
-  /** The user says that none of the candidates is the sleeve. Its entry stays, unnamed. */
-  dismissCandidates(card: MissCard): Promise<MissCard> {
-    return this.showMiss({...card, candidates: []}, card);
+  /** `earlierMiss` is this sleeve's previous card, whose entry is reused. */
+  saveMiss(miss: Miss, earlierMiss: MissCard | null): Promise<MissCard> {
+    const candidates = selectShownCandidates(miss.candidates);
+    return this.writeCard(earlierMiss, async transaction => ({
+      ...miss,
+      kind: 'miss',
+      sleeveId: earlierMiss?.sleeveId ?? createUuid(),
+      candidates,
+      itemId: await saveMissEntry(transaction, this.digId, {
+        itemId: earlierMiss?.itemId ?? null,
+        method: miss.method,
+        candidates,
+      }),
+    }));
   }
 
   /** The user says that the sleeve just missed is the one on `card`. */
-  async rememberPrecedingMiss(card: ResultCard, miss: MissCard): Promise<void> {
-    await this.replaceMiss(miss, null, transaction =>
-      rememberSleeve(transaction, miss.evidence, card.candidate),
-    );
-    this.store.updateCard({
-      ...card,
-      evidence: {...miss.evidence, ...card.evidence},
-      precedingMiss: null,
+  rememberMiss(card: ResultCard, miss: MissCard): Promise<ResultCard> {
+    return this.writeCard(miss, async transaction => {
+      await mergeMissEntry(transaction, miss, card.itemId);
+      await rememberSleeve(transaction, miss.evidence, card.candidate);
+      return {...card, learnedEvidence: miss.evidence, precedingMiss: null};
     });
   }
 
   /** Undoes the card's entry and anything learned from it. */
-  async rejectResult(card: ResultCard): Promise<MissCard | null> {
-    await this.runtime.database.write(async transaction => {
-      await removeResultEntry(transaction, card);
-      await forgetSleeve(transaction, card.evidence, card.candidate);
+  rejectResult(card: ResultCard): Promise<MissCard> {
+    const {sleeveId, method, evidence, learnedEvidence, candidate} = card;
+    return this.writeCard(null, async transaction => {
+      await forgetSleeve(transaction, evidence, candidate);
+      await forgetSleeve(transaction, learnedEvidence ?? {}, candidate);
+      return {
+        kind: 'miss',
+        sleeveId,
+        method,
+        evidence,
+        candidates: selectShownCandidates(card.alternatives),
+        itemId: await removeResultEntry(transaction, card),
+      };
     });
-    if (card.method === 'typed' && card.alternatives.length === 0) {
-      this.store.presentCard(null);
-      return null;
-    }
-    const {method, evidence, alternatives} = card;
-    const candidates = alternatives.slice(0, MAX_CANDIDATE_COUNT);
-    const miss: MissCard = {
-      kind: 'miss',
-      itemId: null,
-      method,
-      evidence,
-      candidates,
-    };
-    this.reopenMiss(miss);
-    return miss;
   }
 
-  pickPressing(card: ResultCard, pressing: CatalogRelease): Promise<void> {
-    return this.setCandidate(card, withPressing(card.candidate, pressing));
+  /** Adds what a later reading of the same album says about its pressing. */
+  async refinePressing(sleeveId: string, result: Result): Promise<void> {
+    const card = this.store.findCard(sleeveId);
+    const candidate = this.limitPressings(result);
+    if (
+      card?.kind === 'result' &&
+      addsPressingDetail(card.candidate, candidate)
+    ) {
+      const evidence = {...card.evidence, ...result.evidence};
+      await this.savePressing({...card, evidence, candidate});
+    }
+  }
+
+  async savePressing(card: ResultCard): Promise<void> {
+    const {releaseId, year} = card.candidate.release;
+    await this.runtime.database.write(transaction =>
+      updateDigItem(transaction, card.itemId, {releaseId, year}),
+    );
+    this.store.updateCard(card);
   }
 
   finish(): Promise<DigSummary> {
-    return this.runtime.database.write(async transaction => {
-      await saveChecks(transaction, this.digId, []);
-      return endDig(transaction, this.digId);
+    return this.mutex.runExclusive(async () => {
+      const summary = await this.runtime.database.write(async transaction => {
+        await saveChecks(transaction, this.digId, []);
+        return endDig(transaction, this.digId);
+      });
+      this.isFinished = true;
+      return summary;
     });
   }
 
@@ -189,36 +157,32 @@ export class DigSession {
     return isAllowed ? candidate : withoutPressings(candidate);
   }
 
-  private async setCandidate(
-    card: ResultCard,
-    candidate: AlbumCandidate,
-  ): Promise<void> {
-    await this.runtime.database.write(transaction =>
-      updateDigItem(transaction, card.itemId, {
-        releaseId: candidate.release.releaseId,
-      }),
-    );
-    this.store.updateCard({...card, candidate});
+  /** The last miss may be the same sleeve if `result` names it another way. */
+  private findPrecedingMiss({method}: Result): MissCard | null {
+    const {lastMiss} = this.store;
+    const isLearnable = lastMiss !== null && lastMiss.method !== 'typed';
+    return isLearnable && (method !== lastMiss.method || method === 'barcode')
+      ? lastMiss
+      : null;
   }
 
-  /** Swaps one miss for another in the journal and the checks, together with `work`. */
-  private async replaceMiss<Value>(
+  /** Replaces the check of `oldMiss`, if any, in the transaction of `createCard`. */
+  private async writeCard<Card extends MissCard | ResultCard>(
     oldMiss: MissCard | null,
-    newMiss: MissCard | null,
-    work: (transaction: Queries) => Promise<Value>,
-  ): Promise<Value> {
+    createCard: (transaction: Queries) => Promise<Card>,
+  ): Promise<Card> {
     const checks = this.store
       .getState()
-      .checks.filter(check => check.itemId !== oldMiss?.itemId);
-    if (newMiss !== null && findWantedCandidate(newMiss.candidates)) {
-      checks.push(newMiss);
-    }
-    const value = await this.runtime.database.write(async transaction => {
-      await removeMissEntry(transaction, oldMiss);
+      .checks.filter(check => check.sleeveId !== oldMiss?.sleeveId);
+    const savedCard = await this.runtime.database.write(async transaction => {
+      const card = await createCard(transaction);
+      if (card.kind === 'miss' && findWantedCandidate(card.candidates)) {
+        checks.push(card);
+      }
       await saveChecks(transaction, this.digId, checks);
-      return work(transaction);
+      return card;
     });
     this.store.setState({checks});
-    return value;
+    return savedCard;
   }
 }

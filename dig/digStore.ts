@@ -1,8 +1,17 @@
 import {EventEmitter} from 'eventemitter3';
-import type {DigCard, DigState, ResultCard} from './types';
+import type {DigCard, DigState, MissCard, ResultCard} from './types';
+
+function isSameEntry(first: DigCard, second: DigCard): boolean {
+  return (
+    first.sleeveId === second.sleeveId ||
+    (first.itemId !== null && first.itemId === second.itemId)
+  );
+}
 
 /** What the Dig screen shows. */
 export class DigStore {
+  /** The latest card if it was a miss. Unlike `card`, it survives a mode change. */
+  lastMiss: MissCard | null = null;
   private state: DigState = {
     mode: 'cover',
     card: null,
@@ -10,7 +19,7 @@ export class DigStore {
     checks: [],
     outline: null,
   };
-  private holdCount = 0;
+  private readonly holds = new Set<{sleeveId?: string}>();
   private readonly events = new EventEmitter<'change'>();
 
   readonly getState = (): DigState => this.state;
@@ -25,43 +34,73 @@ export class DigStore {
     this.events.emit('change');
   }
 
-  getLatestCard(): DigCard | null {
-    return this.state.nextCard ?? this.state.card;
+  /** Returns the newest version of a sleeve's card, if it is shown or waiting. */
+  findCard(sleeveId: string): DigCard | undefined {
+    const {card, nextCard} = this.state;
+    return [nextCard, card]
+      .filter(other => other !== null)
+      .find(other => other.sleeveId === sleeveId);
   }
 
-  /** The card waits as `nextCard` while the current one is held. */
-  presentCard(card: DigCard | null): void {
-    if (this.holdCount > 0 && this.state.card !== null && card !== null) {
-      this.setState({
-        nextCard: card.itemId === this.state.card.itemId ? null : card,
-      });
+  /** Shows `card` at once, even if the current one is held. */
+  showCard(card: DigCard | null, nextCard: DigCard | null = null): void {
+    this.lastMiss = card?.kind === 'miss' ? card : null;
+    this.setState({card, nextCard});
+  }
+
+  /** Shows the camera's `card`, which waits as `nextCard` while the current one is held. */
+  offerCard(card: DigCard | null): void {
+    if (this.isHeld()) {
+      this.setState({nextCard: card === this.state.card ? null : card});
     } else {
-      this.setState({card, nextCard: null});
+      this.showCard(card);
     }
   }
 
-  /** Replaces the shown or waiting card that has the same journal entry. */
+  /** Shows the user's answer to `oldCard`. Another sleeve's card keeps waiting. */
+  replaceCard(oldCard: DigCard, newCard: DigCard | null): void {
+    const {nextCard} = this.state;
+    const isWaiting = nextCard !== null && !isSameEntry(nextCard, oldCard);
+    this.showCard(newCard, isWaiting ? nextCard : null);
+  }
+
+  /** Replaces the shown or waiting card of the same sleeve, if there is one. */
   updateCard(updatedCard: ResultCard): void {
     const update = (card: DigCard | null) =>
-      card?.itemId === updatedCard.itemId ? updatedCard : card;
+      card?.sleeveId === updatedCard.sleeveId ? updatedCard : card;
     this.setState({
       card: update(this.state.card),
       nextCard: update(this.state.nextCard),
     });
   }
 
-  showNextCard(): void {
-    this.setState({card: this.getLatestCard(), nextCard: null});
-  }
-
-  /** Keeps the current card on screen until the returned function is called. */
-  holdCard(): () => void {
-    this.holdCount++;
+  /**
+   * Keeps the card on screen until the returned function is called. With
+   * `sleeveId`, only that sleeve's card is held.
+   */
+  holdCard(sleeveId?: string): () => void {
+    const hold = {sleeveId};
+    this.holds.add(hold);
     return () => {
-      this.holdCount--;
-      if (this.holdCount === 0) {
-        this.showNextCard();
+      this.holds.delete(hold);
+      if (this.state.nextCard !== null) {
+        this.offerCard(this.state.nextCard);
       }
     };
+  }
+
+  /** Holds `card` until `work` settles. */
+  holdCardDuring<Value>(card: DigCard, work: Promise<Value>): Promise<Value> {
+    return work.finally(this.holdCard(card.sleeveId));
+  }
+
+  private isHeld(): boolean {
+    const {card} = this.state;
+    return (
+      card !== null &&
+      [...this.holds].some(
+        ({sleeveId}) => sleeveId === undefined || sleeveId === card.sleeveId,
+      )
+    );
   }
 }

@@ -4,11 +4,23 @@ import {
   deleteDigItem,
   findAlbumItem,
   getDigItem,
+  MAX_NOTE_LENGTH,
+  updateDigItem,
 } from '../database/digs';
 import type {DigItem} from '../database/schema/digs';
 import type {AlbumCandidate} from '../identification/types';
-import {findWantedCandidate} from './checks';
+import {findWantedCandidate} from './cards';
 import type {MissCard, ResultCard} from './types';
+
+const UNKNOWN_FIELDS = {
+  releaseId: null,
+  masterId: null,
+  recordId: null,
+  artist: '',
+  title: '',
+  year: null,
+  outcome: 'unknown',
+} as const;
 
 /** An album has one entry in a dig, however often it is shown. */
 export async function saveResultEntry(
@@ -34,45 +46,74 @@ export async function saveResultEntry(
   return {itemId: item.id, isRepeat: earlierItem !== null};
 }
 
-/** Resolves to the entry's id. It has no release, but names the best guess. */
+/**
+ * Updates the entry `itemId`, or adds one if that is null, and resolves to its
+ * id. The entry has no release, but names the best guess.
+ */
 export async function saveMissEntry(
   transaction: Queries,
   digId: string,
-  method: DigItem['method'],
-  candidates: AlbumCandidate[],
+  {
+    itemId,
+    method,
+    candidates,
+  }: Pick<MissCard, 'itemId' | 'method' | 'candidates'>,
 ): Promise<string> {
   const guess = findWantedCandidate(candidates) ?? candidates.at(0);
-  const item = await addDigItem(transaction, {
-    digId,
-    releaseId: null,
-    masterId: null,
-    recordId: null,
+  const fields = {
+    ...UNKNOWN_FIELDS,
     artist: guess?.release.artist ?? '',
     title: guess?.release.title ?? '',
-    year: null,
     method,
-    outcome: 'unknown',
-  });
-  return item.id;
+  };
+  if (itemId === null) {
+    return (await addDigItem(transaction, {...fields, digId})).id;
+  }
+  await updateDigItem(transaction, itemId, fields);
+  return itemId;
 }
 
-export async function removeMissEntry(
+/** Deletes the entry of `miss`, and moves its note to the entry `resultItemId`. */
+export async function mergeMissEntry(
   transaction: Queries,
-  card: MissCard | null,
+  miss: MissCard | null,
+  resultItemId: string,
 ): Promise<void> {
-  if (card?.itemId) {
-    await deleteDigItem(transaction, card.itemId);
+  const missItem = miss?.itemId && (await getDigItem(transaction, miss.itemId));
+  if (!missItem) {
+    return;
+  }
+  await deleteDigItem(transaction, missItem.id);
+  if (missItem.note !== null) {
+    const resultItem = await getDigItem(transaction, resultItemId);
+    const notes = [resultItem?.note, missItem.note].filter(Boolean);
+    await updateDigItem(transaction, resultItemId, {
+      note: notes.join('\n').slice(0, MAX_NOTE_LENGTH),
+    });
   }
 }
 
-/** Keeps an entry that an earlier sleeve made and the user has since added to. */
+/**
+ * Removes the card's entry. One with a note becomes an unknown entry instead,
+ * and its id is returned. An earlier sleeve's entry stays if the user has added
+ * to it, or if it was named by another method.
+ */
 export async function removeResultEntry(
   transaction: Queries,
-  card: ResultCard,
-): Promise<void> {
-  const item = await getDigItem(transaction, card.itemId);
+  {itemId, isRepeat, method}: ResultCard,
+): Promise<string | null> {
+  const item = await getDigItem(transaction, itemId);
   const isAnnotated = item !== null && (item.listenLater || item.note !== null);
-  if (!(card.isRepeat && isAnnotated)) {
-    await deleteDigItem(transaction, card.itemId);
+  if (item === null || (isRepeat && (isAnnotated || item.method !== method))) {
+    return null;
   }
+  if (item.note === null) {
+    await deleteDigItem(transaction, itemId);
+    return null;
+  }
+  await updateDigItem(transaction, itemId, {
+    ...UNKNOWN_FIELDS,
+    listenLater: false,
+  });
+  return itemId;
 }

@@ -2,23 +2,12 @@ import {
   createTestDig,
   createTextFrame,
   createTextLines,
+  NAMESAKE_LABEL,
   NEW,
   NEW_NAMESAKE,
+  OWNED_LABEL,
 } from '../dev/testing/testDig';
 import {DigController} from './digController';
-
-const OWNED_LABEL = [
-  'NICK DRAKE',
-  'PINK MOON',
-  'ILPS 9184',
-  'All rights of the manufacturer reserved',
-];
-const NAMESAKE_LABEL = [
-  'PETER GABRIEL',
-  'PETER GABRIEL',
-  'Side one',
-  'Solsbury Hill',
-];
 
 function createSlowFrame(texts) {
   let finishReading;
@@ -59,6 +48,15 @@ it('shows nothing for a single missed frame', async () => {
   await dig.showFrame(createTextFrame(['Zxqv Wrbnk Hjklmp']), 1);
 
   expect(dig.getState().card).toBeNull();
+});
+
+it('sends nothing for a missed label while online', async () => {
+  const fetch = jest.fn();
+  const dig = await createTestDig('label', {isOnline: true, services: {fetch}});
+
+  await dig.showFrame(createTextFrame(NAMESAKE_LABEL), 3);
+
+  expect(fetch).not.toHaveBeenCalled();
 });
 
 it('drops a frame while another is in work', async () => {
@@ -122,7 +120,7 @@ describe('an unsure sleeve with a wanted candidate', () => {
     const dig = await showNamesake();
     const resumed = new DigController(dig.runtime, dig.digId);
 
-    await resumed.session.restoreChecks();
+    await resumed.restoreChecks();
 
     expect(resumed.store.getState().checks).toMatchObject([
       {itemId: dig.getState().card.itemId},

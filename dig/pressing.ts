@@ -23,6 +23,20 @@ export function getPressingVerdict(
     : 'unchecked';
 }
 
+/** False when `later` has no pressings, the same ones, or merely allows the confirmed one. */
+export function addsPressingDetail(current: Album, later: Album): boolean {
+  const getIds = ({pressings}: Album) =>
+    pressings.map(({releaseId}) => releaseId);
+  const isConfirmedAmongLater =
+    current.isPressingConfirmed &&
+    getIds(later).some(releaseId => releaseId === current.release.releaseId);
+  return (
+    later.pressings.length > 0 &&
+    !isConfirmedAmongLater &&
+    getIds(later).join() !== getIds(current).join()
+  );
+}
+
 export function withPressing<Candidate extends Album>(
   candidate: Candidate,
   pressing: CatalogRelease,

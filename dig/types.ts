@@ -14,13 +14,17 @@ export interface Evidence {
 export interface Reading {
   method: DigItem['method'];
   evidence: Evidence;
+  /** More evidence of the same sleeve, used only to follow it across frames. */
+  otherViews?: Evidence[];
   identification: Identification;
 }
 
 /** A sleeve that is unsure (it has candidates) or not identified (it has none). */
 export interface MissCard {
   kind: 'miss';
-  /** Null after "Not this", which leaves no journal entry. */
+  /** Shared by the successive cards of one sleeve. */
+  sleeveId: string;
+  /** Null after "Not this", which leaves no journal entry unless it has a note. */
   itemId: string | null;
   method: DigItem['method'];
   evidence: Evidence;
@@ -31,9 +35,12 @@ export interface MissCard {
 
 export interface ResultCard {
   kind: 'result';
+  sleeveId: string;
   itemId: string;
   method: DigItem['method'];
   evidence: Evidence;
+  /** What the phone learned from the user's answer; "Not this" forgets it. */
+  learnedEvidence?: Evidence;
   candidate: AlbumCandidate;
   alternatives: AlbumCandidate[];
   /** True when the dig already had an entry for the album. */

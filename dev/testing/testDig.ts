@@ -42,6 +42,20 @@ export const WANTED_NAMESAKE = {
 };
 export const NEW_NAMESAKE = {...WANTED_NAMESAKE, releaseId: 6, masterId: 50};
 
+export const UNKNOWN_BARCODE = '9780201379624';
+export const OWNED_LABEL = [
+  'NICK DRAKE',
+  'PINK MOON',
+  'ILPS 9184',
+  'All rights of the manufacturer reserved',
+];
+export const NAMESAKE_LABEL = [
+  'PETER GABRIEL',
+  'PETER GABRIEL',
+  'Side one',
+  'Solsbury Hill',
+];
+
 const RECORDS: Partial<RecordDraft>[] = [
   {...OWNED, isPressingConfirmed: true},
   {...WANTED, status: 'wanted'},
@@ -116,9 +130,11 @@ export async function createTestDig(
       }
     },
 
-    async showBarcode(value: string, frameCount = 2) {
+    async showBarcode(values: string | string[], frameCount = 2) {
       for (let index = 0; index < frameCount; index++) {
-        await controller.scanner.handleBarcodes([{value, format: 'ean-13'}]);
+        await controller.scanner.handleBarcodes(
+          [values].flat().map(value => ({value, format: 'ean-13'})),
+        );
       }
     },
   };

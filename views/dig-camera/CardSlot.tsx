@@ -23,7 +23,7 @@ export function CardSlot({card, nextCard}: CardSlotProps) {
   const touchHandlers = useCardHold(useDigController());
   return (
     <>
-      {nextCard?.kind === 'result' && (
+      {nextCard?.kind === 'result' && nextCard.itemId !== card.itemId && (
         <View style={styles.next}>
           <AppText
             variant="captionStrong"
@@ -37,7 +37,7 @@ export function CardSlot({card, nextCard}: CardSlotProps) {
         </View>
       )}
       <Animated.View
-        key={card.itemId}
+        key={card.itemId ?? card.sleeveId}
         testID="dig-card"
         entering={FadeInDown.springify()}
         style={styles.card}

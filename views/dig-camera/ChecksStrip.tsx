@@ -4,7 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Cover} from '../../components/cover/Cover';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
-import {findWantedCandidate} from '../../dig/checks';
+import {findWantedCandidate} from '../../dig/cards';
 import type {MissCard} from '../../dig/types';
 import {createStylesHook, radii} from '../../helpers/theme';
 import {messages} from './messages';
@@ -33,7 +33,7 @@ export function ChecksStrip({checks, onSelect}: ChecksStripProps) {
             findWantedCandidate(check.candidates) ?? check.candidates[0];
           return (
             <Touchable
-              key={check.itemId}
+              key={check.sleeveId}
               aria-label={formatMessage(messages.checkSleeve, {
                 title: release.title,
               })}

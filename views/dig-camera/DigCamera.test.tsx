@@ -1,12 +1,17 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, AppState} from 'react-native';
 import {records} from '../../database/schema/records';
 import {pressSheetButton, renderScreen} from '../../dev/testing/renderScreen';
-import {createTestDig, NEW, OWNED, WANTED} from '../../dev/testing/testDig';
+import {
+  createCoverFrame,
+  createTestCoverDig,
+} from '../../dev/testing/testCoverDig';
+import {NEW, OWNED, WANTED} from '../../dev/testing/testDig';
+import {addTestRecords} from '../../dev/testing/testRecords';
 import {DigCamera} from './DigCamera';
 
 async function renderDig({permission = 'granted'} = {}) {
-  const dig = await createTestDig('cover');
+  const dig = await createTestCoverDig();
   const {camera} = dig.runtime.services;
   camera.permission = permission;
   const {navigator} = await renderScreen(
@@ -14,9 +19,13 @@ async function renderDig({permission = 'granted'} = {}) {
     dig.runtime,
   );
 
-  async function scanRelease({barcodes: [value], title}) {
+  async function scanBarcode(value) {
     await act(() => camera.viewProps.onBarcodes([{value, format: 'ean-13'}]));
     await act(() => camera.viewProps.onBarcodes([{value, format: 'ean-13'}]));
+  }
+
+  async function scanRelease({barcodes, title}) {
+    await scanBarcode(barcodes[0]);
     await screen.findByText(title);
   }
 
@@ -27,13 +36,73 @@ async function renderDig({permission = 'granted'} = {}) {
       .map(row => row.status);
   }
 
-  return {...dig, navigator, scanRelease, listStatuses};
+  return {...dig, navigator, camera, scanBarcode, scanRelease, listStatuses};
 }
 
 it('keeps the screen awake', async () => {
   const {runtime} = await renderDig();
 
   expect(runtime.services.keepAwake.holderCount).toBe(1);
+});
+
+it('stops the camera in the background', async () => {
+  AppState.addEventListener.mockClear();
+  const {camera} = await renderDig();
+  const initialState = AppState.currentState;
+
+  AppState.currentState = 'background';
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('background'),
+    ),
+  );
+  AppState.currentState = initialState;
+
+  expect(camera.viewProps.isActive).toBe(false);
+});
+
+it('says when an owned album is also on the wantlist', async () => {
+  const dig = await renderDig();
+  await act(() =>
+    addTestRecords(dig.runtime.database, {...OWNED, status: 'wanted'}),
+  );
+
+  await dig.scanRelease(OWNED);
+
+  expect(screen.getByText('Also on your wantlist')).toBeTruthy();
+});
+
+it('holds the card while it is touched', async () => {
+  const dig = await renderDig();
+  await dig.scanRelease(NEW);
+
+  fireEvent(screen.getByTestId('dig-card'), 'touchStart');
+  await dig.scanBarcode(WANTED.barcodes[0]);
+
+  expect(screen.getByText(`Next: ${WANTED.title}`)).toBeTruthy();
+});
+
+it('holds the card while its note is written', async () => {
+  const dig = await renderDig();
+  await dig.scanRelease(NEW);
+
+  fireEvent.press(screen.getByText('Note'));
+  await dig.scanBarcode(WANTED.barcodes[0]);
+
+  expect(screen.getByText(`Next: ${WANTED.title}`)).toBeTruthy();
+});
+
+it('opens the Paywall when a free user taps Look closer', async () => {
+  const {camera, navigator} = await renderDig();
+  await act(() => camera.viewProps.onFrame(createCoverFrame(1)));
+  await act(() => camera.viewProps.onFrame(createCoverFrame(1)));
+
+  fireEvent.press(screen.getByText('Look closer'));
+
+  expect(navigator.open).toHaveBeenCalledWith(
+    'Paywall',
+    expect.objectContaining({feature: 'lookCloser'}),
+  );
 });
 
 it('announces a result to a screen reader', async () => {
@@ -121,6 +190,18 @@ it('shows the summary on ending a dig', async () => {
       digId: dig.digId,
     }),
   );
+});
+
+it('shows one summary on a double tap of "End dig"', async () => {
+  const dig = await renderDig();
+  await dig.scanRelease(NEW);
+  const button = screen.getByText('End dig');
+
+  await act(() =>
+    Promise.all([fireEvent.press(button), fireEvent.press(button)]),
+  );
+
+  expect(dig.navigator.replace).toHaveBeenCalledTimes(1);
 });
 
 it('closes without a summary when nothing was flipped', async () => {

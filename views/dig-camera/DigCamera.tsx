@@ -27,7 +27,7 @@ export function DigCamera({digId}: RouteProps['DigCamera']) {
   const insets = useSafeAreaInsets();
   const {runAction} = useToast();
   const [controller] = useState(() => new DigController(runtime, digId));
-  const {store, session, scanner} = controller;
+  const {store, scanner} = controller;
   const {mode, card, nextCard, checks, outline} = useSyncExternalStore(
     store.subscribe,
     store.getState,
@@ -37,13 +37,15 @@ export function DigCamera({digId}: RouteProps['DigCamera']) {
   const [isTypingDigits, setIsTypingDigits] = useState(false);
   const endDig = useEndDig(controller, digId);
   const latestCard = nextCard ?? card;
-  const waitingChecks = checks.filter(check => check.itemId !== card?.itemId);
+  const waitingChecks = checks.filter(
+    check => check.sleeveId !== card?.sleeveId,
+  );
   useCardAnnouncement(latestCard);
 
   useEffect(() => {
-    void runAction(() => session.restoreChecks());
+    void runAction(() => controller.restoreChecks());
     return () => scanner.dropPendingWork();
-  }, [runAction, session, scanner]);
+  }, [runAction, controller, scanner]);
 
   function selectMode(nextMode: DigMode, isNumeric = false) {
     setIsTypingDigits(isNumeric);

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -8,8 +7,7 @@ import {MAX_NOTE_LENGTH, updateDigItem} from '../../database/digs';
 import type {DigItem} from '../../database/schema/digs';
 import type {RecordStatus} from '../../database/schema/records';
 import {useDatabase} from '../../database/useLiveQuery';
-import {addCardRecord} from '../../dig/collection';
-import {getPressingVerdict} from '../../dig/pressing';
+import {addCardRecord, canAddRecord} from '../../dig/collection';
 import type {ResultCard} from '../../dig/types';
 import type {Ownership} from '../../identification/types';
 import {ActionTile} from './ActionTile';
@@ -30,24 +28,18 @@ export function ResultActions({card, ownership, item}: ResultActionsProps) {
   const {promptForText} = useDialogs();
   const {runAction, showUndoToast} = useToast();
   const {checkPressing} = usePressingCheck(card);
-  const [isAdding, setIsAdding] = useState(false);
-  const isBuyable =
-    ownership.outcome !== 'owned' ||
-    ownership.wantlistEntries.length > 0 ||
-    getPressingVerdict(card.candidate, ownership) === 'different';
 
-  async function addRecord(status: RecordStatus) {
-    setIsAdding(true);
-    await runAction(async () => {
+  const addRecord = (status: RecordStatus) =>
+    runAction(async () => {
       const undoChange = await database.write(transaction =>
         addCardRecord(transaction, card, status),
       );
       const message =
         status === 'owned' ? messages.addedToShelf : messages.addedToWantlist;
-      showUndoToast(formatMessage(message), () => database.write(undoChange));
+      if (undoChange !== null) {
+        showUndoToast(formatMessage(message), () => database.write(undoChange));
+      }
     });
-    setIsAdding(false);
-  }
 
   const updateItem = (changes: Parameters<typeof updateDigItem>[2]) =>
     runAction(() =>
@@ -57,13 +49,14 @@ export function ResultActions({card, ownership, item}: ResultActionsProps) {
     );
 
   async function editNote() {
-    const note = await promptForText({
+    const prompt = promptForText({
       title: formatMessage(messages.note),
       placeholder: formatMessage(messages.notePlaceholder),
       initialText: item?.note ?? '',
       maxLength: MAX_NOTE_LENGTH,
       isMultiline: true,
     });
+    const note = await controller.store.holdCardDuring(card, prompt);
     if (note !== null) {
       await updateItem({note: note || null});
     }
@@ -71,15 +64,14 @@ export function ResultActions({card, ownership, item}: ResultActionsProps) {
 
   return (
     <View style={styles.actions}>
-      {isBuyable && (
+      {canAddRecord(card.candidate, ownership, 'owned') && (
         <View style={[styles.row, styles.wrapping]}>
-          {ownership.outcome === 'new' && (
+          {canAddRecord(card.candidate, ownership, 'wanted') && (
             <Button
               isCompact
               variant="secondary"
               icon="heart"
               label={formatMessage(messages.addToWantlist)}
-              isDisabled={isAdding}
               onPress={() => addRecord('wanted')}
               style={styles.button}
             />
@@ -89,7 +81,6 @@ export function ResultActions({card, ownership, item}: ResultActionsProps) {
             variant="secondary"
             icon="plus"
             label={formatMessage(messages.gotIt)}
-            isDisabled={isAdding}
             onPress={() => addRecord('owned')}
             style={styles.button}
           />

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {useDialogs} from '../../components/dialogs/dialogs';
 import {useToast} from '../../components/useToast';
@@ -14,6 +15,7 @@ export function useEndDig(
   const navigator = useNavigator();
   const {confirmAction} = useDialogs();
   const {runAction} = useToast();
+  const isEnding = useRef(false);
 
   async function endDig() {
     const count = controller.store.getState().checks.length;
@@ -36,5 +38,11 @@ export function useEndDig(
     }
   }
 
-  return () => runAction(endDig);
+  return async () => {
+    if (!isEnding.current) {
+      isEnding.current = true;
+      await runAction(endDig);
+      isEnding.current = false;
+    }
+  };
 }

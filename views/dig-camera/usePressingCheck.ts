@@ -52,7 +52,7 @@ export function usePressingCheck(card: ResultCard) {
         value: () => runIfPremium('labelPressing', () => openPicker(releases)),
       },
     ] as const;
-    const startCheck = await chooseOption({
+    const choice = chooseOption({
       title: formatMessage(messages.pressingTitle),
       choices: choices
         .filter(({name}) => name !== 'byList' || releases.length > 0)
@@ -63,6 +63,7 @@ export function usePressingCheck(card: ResultCard) {
           description: formatMessage(messages[`${name}Description`]),
         })),
     });
+    const startCheck = await controller.store.holdCardDuring(card, choice);
     startCheck?.();
   }
 
