@@ -35,6 +35,10 @@ describe('createAligner', () => {
     });
   });
 
+  it('stops at the end of a word when the next one only happens to fit', () => {
+    expect(alignField('Mitchell', 'mitchel blue')?.textRange.end).toBe(7);
+  });
+
   it('returns null when no character matches', () => {
     expect(alignField('Low', 'xyz')).toBeNull();
   });

@@ -8,6 +8,8 @@ const MISMATCH_SCORE = -3;
 const GAP_PENALTY = 3;
 /** Added when a word of the field and a word of the text start together. */
 const WORD_START_BONUS = 2;
+/** Keeps an alignment from running into the next word for a chance match. */
+const WORD_END_BONUS = 1;
 
 /** Pairs that OCR confuses, but less often than look-alikes. */
 const SIMILAR_SHAPES = new Set(
@@ -91,7 +93,7 @@ export function createAligner(text: string, wordStarts: Uint8Array): Aligner {
     matrix.fill(0, 0, width);
     let cell = width;
     let bestCell = 0;
-    let bestScore = 0;
+    let bestRank = 0;
     for (let row = fieldRange.start; row < fieldRange.end; row++) {
       const profile = getProfile(field, row);
       let diagonal = 0;
@@ -106,15 +108,18 @@ export function createAligner(text: string, wordStarts: Uint8Array): Aligner {
         }
         if (score < 0) {
           score = 0;
-        } else if (score > bestScore) {
-          bestScore = score;
-          bestCell = cell;
+        } else if (score > 0 && score + WORD_END_BONUS > bestRank) {
+          const rank = score + WORD_END_BONUS * wordStarts[column + 1];
+          if (rank > bestRank) {
+            bestRank = rank;
+            bestCell = cell;
+          }
         }
         matrix[cell++] = score;
         diagonal = above;
       }
     }
-    if (bestScore === 0) {
+    if (bestRank === 0) {
       return null;
     }
 
@@ -142,7 +147,7 @@ export function createAligner(text: string, wordStarts: Uint8Array): Aligner {
     return {
       fieldRange: {start: row, end: fieldEnd},
       textRange: {start: column, end},
-      score: bestScore,
+      score: matrix[bestCell],
       matchCount,
       errorCount: stepCount - matchCount,
     };

@@ -54,18 +54,24 @@ function getScore(alignment: Alignment | null): number {
 function isSignificant(
   text: PreparedText,
   {field, alignments}: FieldReading,
-  {score, fieldRange, textRange}: Alignment,
+  {score, matchCount, fieldRange, textRange}: Alignment,
 ): boolean {
   if (alignments.length > 0) {
     return score >= MIN_REMAINDER_SCORE;
   }
-  // A short alignment must be a whole short field, or a word being typed.
-  const isAnchored =
+  // A short alignment must be most of a short field, or a word being typed.
+  const coreLength = field.core.end - field.core.start;
+  const startsTogether =
     fieldRange.start <= field.core.start &&
-    text.wordStarts[textRange.start] === 1 &&
+    text.wordStarts[textRange.start] === 1;
+  const isWholeWord =
     text.wordStarts[textRange.end] === 1 &&
     (fieldRange.end >= field.core.end || textRange.end === text.text.length);
-  return isAnchored || score >= MIN_ALIGNMENT_SCORE;
+  return (
+    score >= MIN_ALIGNMENT_SCORE ||
+    (startsTogether && isWholeWord) ||
+    (score > 2 * MATCH_SCORE && matchCount >= 0.6 * coreLength)
+  );
 }
 
 function createPiece(match: FieldMatch, isDivisible: boolean): Piece {

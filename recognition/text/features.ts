@@ -4,9 +4,10 @@ import {
   getNameFieldFeatures,
   getPresenceFeatures,
   scaleCount,
+  sumBy,
 } from './fieldFeatures';
 import {isVarious} from './fieldMatcher';
-import type {PreparedText} from './preparedText';
+import {getMean, type PreparedText} from './preparedText';
 
 const MIN_CONVINCING_SCORE = 5 * MATCH_SCORE;
 
@@ -102,6 +103,31 @@ function getGapLength({artist, title}: Explanation): number {
   return gaps.length === 0 ? 0 : Math.min(...gaps);
 }
 
+function getCoreText({field}: FieldReading): string {
+  return field.text.slice(field.core.start, field.core.end);
+}
+
+/** About how many characters the name explains, each by its weight. */
+function getExplainedLength(text: PreparedText, explanation: Explanation) {
+  const {artist, title, catalogNo, label} = explanation;
+  return sumBy(
+    [artist, title, catalogNo, label].flatMap(reading => reading.alignments),
+    ({score, textRange}) =>
+      (score / MATCH_SCORE) * Math.min(1, getMean(text.weights, textRange)),
+  );
+}
+
+/** Measures a catalogue number that the text holds whole, as whole words. */
+function getExactLength(text: PreparedText, {field, alignments}: FieldReading) {
+  const isExact = alignments.some(
+    ({matchCount, textRange}) =>
+      matchCount === field.text.length &&
+      text.wordStarts[textRange.start] &&
+      text.wordStarts[textRange.end],
+  );
+  return isExact ? field.text.length : 0;
+}
+
 /**
  * Returns the model's input for each explanation. After changing a feature,
  * refit the weights with `npm run text-model:fit`.
@@ -111,8 +137,21 @@ export function getFeatures(
   explanations: Explanation[],
 ): number[][] {
   const masks = describeText(text, explanations);
-  return explanations.map(explanation => {
-    const {name, artist, title, catalogNo, label, explainedMask} = explanation;
+  const explainedLengths = explanations.map(explanation =>
+    getExplainedLength(text, explanation),
+  );
+  const maxExplainedLength = Math.max(...explainedLengths);
+
+  return explanations.map((explanation, index) => {
+    const {name, catalogNo, label, explainedMask} = explanation;
+    let {artist, title} = explanation;
+    // A self-titled album often prints its name once, which serves as both.
+    const isSelfTitled = getCoreText(artist) === getCoreText(title);
+    const isNamedOnce =
+      isSelfTitled && artist.alignments.length * title.alignments.length === 0;
+    if (isNamedOnce) {
+      artist = title = artist.alignments.length > 0 ? artist : title;
+    }
     return [
       ...getPresenceFeatures(text, artist),
       ...getPresenceFeatures(text, title),
@@ -121,21 +160,19 @@ export function getFeatures(
       ...getNameFieldFeatures(text, artist, explainedMask),
       ...getNameFieldFeatures(text, title, explainedMask),
       ...getUnexplainedFeatures(text, masks, explainedMask),
+      scaleCount(explainedLengths[index]),
+      scaleCount(maxExplainedLength - explainedLengths[index]),
+      scaleCount(getExactLength(text, catalogNo)),
       scaleCount(getGapLength(explanation)),
       scaleCount(text.text.length),
       scaleCount(Math.max(0, name.releaseCount - 1)),
       Number(name.catalogNos.length > 0),
       Number(isVarious(name)),
-      Number(isSelfTitled(explanation)),
+      Number(isSelfTitled),
+      Number(isNamedOnce),
+      Number(title.field.text.includes(getCoreText(artist))),
       Number(title.field.text === 'untitled'),
       Number(text.kind === 'sleeve'),
     ];
   });
-}
-
-function isSelfTitled({artist, title}: Explanation): boolean {
-  const [artistCore, titleCore] = [artist, title].map(({field}) =>
-    field.text.slice(field.core.start, field.core.end),
-  );
-  return artistCore === titleCore;
 }

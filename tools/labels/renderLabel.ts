@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {escapeMarkup} from '../escapeMarkup';
 import type {PrintedLine} from '../text-model/printedQueries';
 import {createRandom} from '../text-model/random';
 
@@ -9,10 +10,6 @@ const HOLE_RADIUS = 20;
 const BLOCK_SIZE = {width: 620, height: 280};
 const BASE_FONT_SIZE = 26;
 const PAPER_COLORS = ['#f3e9d2', '#f6c445', '#f2a488', '#bcd8c1', '#c9dcf0'];
-
-function escapeMarkup(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-}
 
 async function renderBlock(lines: readonly PrintedLine[]) {
   const markup = lines.map(

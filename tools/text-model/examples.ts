@@ -1,4 +1,5 @@
 import type {Catalog} from '../../recognition/catalog/catalog';
+import type {Explanation} from '../../recognition/text/explainText';
 import {getFeatures} from '../../recognition/text/features';
 import type {TextKind} from '../../recognition/text/matchText';
 import {prepareText} from '../../recognition/text/preparedText';
@@ -7,8 +8,16 @@ import {explainShortlist} from '../../recognition/text/shortlist';
 import {createQueryGenerator} from './generateQueries';
 import type {Random} from './random';
 
-/** The share of queries whose album is hidden from the matcher. */
-const ABSENT_SHARE = 0.25;
+/**
+ * The assumed share of queries whose album is not in the catalog. It is higher
+ * for the kinds that buzz with no one looking, which makes them more cautious.
+ */
+const ABSENT_SHARES: Record<TextKind, number> = {
+  typed: 0.2,
+  spine: 0.2,
+  label: 0.35,
+  sleeve: 0.35,
+};
 /** A catalog rarely has all of an artist's albums, so a bare name proves little. */
 const UNSPECIFIC_ABSENT_SHARE = 0.6;
 
@@ -18,6 +27,7 @@ export interface Example {
   /** Whether each name is the query's album; none is when it is absent. */
   labels: boolean[];
   isAbsent: boolean;
+  weight: number;
 }
 
 /** Returns `nameId` and the other names of its albums. */
@@ -30,16 +40,19 @@ async function getAlbumNameIds({connection}: Catalog, nameId: number) {
   return new Set([nameId, ...rows.flat()]);
 }
 
-/** Runs generated queries through the matcher, up to its features. */
+/**
+ * Runs generated queries through the matcher, up to its features. Each query
+ * gives two examples: one with its album, and one with that album hidden.
+ */
 export async function createExamples(
   catalog: Catalog,
   random: Random,
   kinds: readonly TextKind[],
-  exampleCount: number,
+  queryCount: number,
 ): Promise<Example[]> {
   const generateQuery = await createQueryGenerator(catalog, random);
   const examples: Example[] = [];
-  while (examples.length < exampleCount) {
+  while (examples.length < queryCount * 2) {
     const {query, nameId, isSpecific} = await generateQuery(
       random.pickItem(kinds),
     );
@@ -48,20 +61,31 @@ export async function createExamples(
       continue;
     }
     const expectedNameIds = await getAlbumNameIds(catalog, nameId);
-    const isAbsent = random.hasChance(
-      isSpecific ? ABSENT_SHARE : UNSPECIFIC_ABSENT_SHARE,
-    );
-    const names = await retrieveCatalogNames(catalog.connection, text);
+    const isExpected = ({name}: Explanation) =>
+      expectedNameIds.has(name.nameId);
     const explanations = await explainShortlist(
       catalog.connection,
       text,
-      names.filter(name => !(isAbsent && expectedNameIds.has(name.nameId))),
+      await retrieveCatalogNames(catalog.connection, text),
     );
-    examples.push({
-      featureRows: getFeatures(text, explanations),
-      labels: explanations.map(({name}) => expectedNameIds.has(name.nameId)),
-      isAbsent,
-    });
+    const rivals = explanations.filter(explanation => !isExpected(explanation));
+    const absentShare = isSpecific
+      ? ABSENT_SHARES[text.kind]
+      : UNSPECIFIC_ABSENT_SHARE;
+    examples.push(
+      {
+        featureRows: getFeatures(text, explanations),
+        labels: explanations.map(isExpected),
+        isAbsent: false,
+        weight: 1 - absentShare,
+      },
+      {
+        featureRows: getFeatures(text, rivals),
+        labels: rivals.map(isExpected),
+        isAbsent: true,
+        weight: absentShare,
+      },
+    );
   }
   return examples;
 }

@@ -19,6 +19,7 @@ describe('fitNetwork', () => {
       featureRows: [[1]],
       labels: [index % 5 !== 0],
       isAbsent: index % 5 === 0,
+      weight: 1,
     }));
 
     const network = fitNetwork(examples, createRandom(1));

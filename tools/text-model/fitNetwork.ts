@@ -9,10 +9,10 @@ import type {Example} from './examples';
 import type {Random} from './random';
 
 const HIDDEN_UNIT_COUNT = 16;
-const EPOCH_COUNT = 14;
+const EPOCH_COUNT = 10;
 const BATCH_SIZE = 32;
 const LEARNING_RATE = 0.01;
-const WEIGHT_DECAY = 0.02;
+const WEIGHT_DECAY = 0.05;
 const MEAN_DECAY = 0.9;
 const VARIANCE_DECAY = 0.999;
 /** A name whose error is smaller adds nothing to the gradient. */
@@ -42,7 +42,7 @@ function addScaled(row: number[], inputs: number[], factor: number): void {
 }
 
 function addGradient(network: Network, gradient: Network, example: Example) {
-  const {featureRows, labels} = example;
+  const {featureRows, labels, weight} = example;
   const activationRows = featureRows.map(row => getActivations(network, row));
   const probabilities = toProbabilities(
     activationRows.map(row => applyWeights(network.output, row)),
@@ -52,8 +52,8 @@ function addGradient(network: Network, gradient: Network, example: Example) {
     Number.MIN_VALUE,
   );
   probabilities.forEach((probability, index) => {
-    const error =
-      probability - (labels[index] ? probability / expectedTotal : 0);
+    const target = labels[index] ? probability / expectedTotal : 0;
+    const error = weight * (probability - target);
     if (Math.abs(error) < MIN_ERROR) {
       return;
     }

@@ -1,6 +1,7 @@
 import {readFile, writeFile} from 'node:fs/promises';
 import {Command, Option} from 'commander';
 import {MATCH_THRESHOLD} from '../../recognition/match';
+import {sumBy} from '../../recognition/text/fieldFeatures';
 import type {TextKind} from '../../recognition/text/matchText';
 import {
   getProbabilities,
@@ -30,10 +31,11 @@ interface Options {
 }
 
 function describeAccuracy(network: Network, examples: Example[]): string {
-  const results = examples.map(({featureRows, labels, isAbsent}) => {
+  const results = examples.map(({featureRows, labels, isAbsent, weight}) => {
     const scores = getProbabilities(network, featureRows);
     const bestScore = Math.max(...scores);
     return {
+      weight,
       isAbsent,
       isShortlisted: labels.includes(true),
       isCorrect: labels[scores.indexOf(bestScore)],
@@ -43,10 +45,14 @@ function describeAccuracy(network: Network, examples: Example[]): string {
   const present = results.filter(result => !result.isAbsent);
   const matched = results.filter(result => result.isMatched);
   const formatShare = (
-    total: typeof results,
-    key: keyof (typeof results)[number],
-  ) =>
-    `${((100 * total.filter(result => result[key]).length) / total.length).toFixed(1)}%`;
+    subset: typeof results,
+    key: 'isShortlisted' | 'isCorrect' | 'isMatched',
+  ) => {
+    const share =
+      sumBy(subset, result => (result[key] ? result.weight : 0)) /
+      sumBy(subset, result => result.weight);
+    return `${(100 * share).toFixed(1)}%`;
+  };
   return [
     `shortlisted ${formatShare(present, 'isShortlisted')}`,
     `top-1 ${formatShare(present, 'isCorrect')}`,
@@ -66,15 +72,14 @@ async function saveNetwork(name: NetworkName, network: Network) {
 async function runFit(options: Options): Promise<void> {
   const catalog = await openCatalogFile(options.catalog);
   for (const name of options.networks) {
-    const random = createRandom(SEED);
     const examples = await createExamples(
       catalog,
-      random,
+      createRandom(SEED),
       QUERY_KINDS[name],
       options.queries,
     );
     const heldOut = examples.splice(0, examples.length * HELD_OUT_SHARE);
-    const network = fitNetwork(examples, random);
+    const network = fitNetwork(examples, createRandom(SEED));
     await saveNetwork(name, network);
     console.log(`${name}, held out: ${describeAccuracy(network, heldOut)}`);
   }
@@ -93,7 +98,7 @@ runCommand(
       '--queries <count>',
       'for each network',
       parsePositiveNumber,
-      30_000,
+      16_000,
     )
     .action(runFit),
 );

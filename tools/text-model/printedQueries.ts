@@ -14,6 +14,13 @@ const RIGHTS_NOTICES = [
 ];
 const FORMAT_MARKS = ['Stereo', 'Mono', '33⅓ RPM', '45 RPM', 'GEMA', 'BIEM'];
 const SIDE_MARKS = ['Side 1', 'Side 2', 'Side A', 'Side One', 'Face B', '1'];
+const ROLES = [
+  'piano',
+  'conductor',
+  'vocals',
+  'Music Inc. (BMI)',
+  'Studios, London',
+];
 const ERROR_RATES = [0, 0, 0.01, 0.03, 0.06, 0.12];
 
 /** A line of print, and its height relative to the track list's. */
@@ -68,15 +75,15 @@ export function layOutLabel(
 ): PrintedLayout {
   const keepText = (text: string, probability: number) =>
     random.hasChance(probability) ? text : '';
-  const title = keepText(content.title, 0.93);
-  const catalogNo = keepText(content.catalogNo, 0.85);
+  // A close-up shows the catalogue number, but neither artist nor title.
+  const isCloseUp = content.catalogNo !== '' && random.hasChance(0.08);
+  const title = keepText(content.title, isCloseUp ? 0 : 0.93);
+  const artist = keepText(content.artist, isCloseUp ? 0 : 0.96);
+  const catalogNo = keepText(content.catalogNo, isCloseUp ? 1 : 0.85);
   const year = random.getInteger(1955, 2025);
   const blocks = [
     createLines(wrapField(random, title), random.getNumber(1, 1.9)),
-    createLines(
-      wrapField(random, keepText(content.artist, 0.96)),
-      random.getNumber(1, 1.9),
-    ),
+    createLines(wrapField(random, artist), random.getNumber(1, 1.9)),
   ];
   const marks = [
     keepText(random.pickItem(SIDE_MARKS), 0.9),
@@ -89,11 +96,16 @@ export function layOutLabel(
     random.shuffleItems(marks),
     random.getNumber(0.9, 1.4),
   );
-  const trackLines = layOutTracks(random, content);
+  const trackLines = isCloseUp ? [] : layOutTracks(random, content);
   const [first, second] = random.shuffleItems(blocks);
   const smallPrint = [
     keepText(`Produced by ${random.pickItem(content.personNames)}`, 0.5),
     keepText(`℗ ${year} ${content.label}`, 0.6),
+    keepText(
+      `${random.pickItem(content.personNames)}, ${random.pickItem(ROLES)}`,
+      0.25,
+    ),
+    keepText(createStrayText(random), 0.3),
   ];
   const rightsLines = createLines(
     keepText(random.pickItem(RIGHTS_NOTICES), 0.75).split(
