@@ -34,7 +34,10 @@ export function AlbumHeading({
     <View style={styles.heading}>
       <Cover release={release} size={64} />
       <View style={styles.texts}>
-        <AppText variant="heading" numberOfLines={3}>
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={3}>
           {release.title}
         </AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
@@ -44,7 +47,11 @@ export function AlbumHeading({
           )}
         </AppText>
         {detailLines.map((line, index) => (
-          <AppText key={index} variant="mono" color="textMuted">
+          <AppText
+            key={index}
+            variant="mono"
+            maxFontSizeMultiplier={1.5}
+            color="textMuted">
             {line}
           </AppText>
         ))}

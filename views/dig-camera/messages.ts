@@ -20,7 +20,7 @@ export const messages = defineScopedMessages('digCamera', {
 
   onShelf: '{count, plural, one {On your shelf} other {# on your shelf}}',
   alsoWanted: 'Also on your wantlist',
-  wantedSince: 'Since {date, date, ::MMMMy}',
+  wantedSince: 'Since {date, date, ::MMMy}',
   notOnShelf: 'Not on your shelf',
   yourCopy: 'Yours: {details}',
   uncheckedCopy: 'pressing not checked',
