@@ -85,6 +85,7 @@ function createRecord(draft: RecordDraft): VinylRecord {
     importKey: draft.importKey ?? null,
     spinePhotoPath: draft.spinePhotoPath ?? null,
     spineText: draft.spineText ?? null,
+    isUnpushedImport: draft.isUnpushedImport ?? false,
   };
 }
 
@@ -136,7 +137,10 @@ export async function updateRecord(
     .set({
       ...changes,
       ...getDerivedColumns({...record, ...changes}),
-      ...(hasSyncedChange && {updatedAt: getNextUpdatedAt(records)}),
+      ...(hasSyncedChange && {
+        updatedAt: getNextUpdatedAt(records),
+        isUnpushedImport: false,
+      }),
     })
     .where(eq(records.id, id))
     .returning();

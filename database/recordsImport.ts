@@ -45,7 +45,12 @@ function getStatusKey(status: string, value: string | number | null) {
   return value === null ? null : `${status}:${value}`;
 }
 
-function getImportKey({status, releaseId, artist, title}: ImportDraft): string {
+export function getImportKey({
+  status,
+  releaseId,
+  artist,
+  title,
+}: Pick<RecordDraft, 'status' | 'releaseId' | 'artist' | 'title'>): string {
   return `${status}:${releaseId ?? `name:${getNameKey(artist, title)}`}`;
 }
 
@@ -147,7 +152,11 @@ function getPressingChanges(
   };
 }
 
-function getLinkChanges(draft: KeyedDraft, record: VinylRecord): RecordChanges {
+/** What the imported `draft` adds to the `record` that it matches. */
+export function getLinkChanges(
+  draft: KeyedDraft,
+  record: VinylRecord,
+): RecordChanges {
   const isMasterLearned =
     record.masterId === null &&
     draft.masterId !== null &&
@@ -211,7 +220,11 @@ export async function importRecords(
     await updateRecord(transaction, recordId, changes);
   }
   const matchedCount = unchangedCount + links.length;
-  const added = await addRecords(transaction, additions, addedCount =>
+  const addedDrafts = additions.map(draft => ({
+    ...draft,
+    isUnpushedImport: true,
+  }));
+  const added = await addRecords(transaction, addedDrafts, addedCount =>
     onProgress?.(matchedCount + addedCount),
   );
   return {added, linkedCount: links.length, unchangedCount};

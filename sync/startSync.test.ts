@@ -1,10 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {countPendingChanges} from '../database/syncQueue';
-import {
-  createScriptedFetch,
-  EMPTY_SYNC_ROUTES,
-  replyWithError,
-} from '../dev/testing/scriptedFetch';
+import {createStubServer, replyWithError} from '../dev/testing/stubServer';
 import {addTestRecords} from '../dev/testing/testRecords';
 import {createTestRuntime} from '../dev/testing/testRuntime';
 import {selectIsSessionExpired} from '../store/account';
@@ -18,33 +14,46 @@ import {startSync} from './startSync';
 
 const PUSH = 'POST /sync/push';
 const PULL = 'GET /sync/pull';
+const EMPTY_SYNC_ROUTES = {
+  [PULL]: () => createPullReply([]),
+  [PUSH]: () => ({
+    previousSyncedAt: 0,
+    syncedAt: 0,
+    superseded: [],
+    rejected: [],
+  }),
+};
 const waitUntil = assertion => waitFor(assertion, {timeout: 10_000});
 
 let stopSync;
 
 afterEach(() => stopSync());
 
+function createPullReply(changes) {
+  return {changes, syncedAt: 0, hasMore: false, serverTime: Date.now()};
+}
+
 async function startPhone(overrides = {}) {
   const routes = {...EMPTY_SYNC_ROUTES, ...overrides};
-  const server = createScriptedFetch(routes);
+  const server = createStubServer(routes);
   const runtime = await createTestRuntime({
     isOnline: true,
     services: {fetch: server.fetch},
   });
   stopSync = startSync(runtime);
-  const select = selector => selector(runtime.store.getState());
+  const selectState = selector => selector(runtime.store.getState());
   return {
     ...server,
     routes,
     runtime,
-    select,
+    selectState,
     signIn: (userId = 'first') =>
       completeSignIn(runtime, {
         token: userId,
         account: {userId, provider: 'email', displayName: null},
       }),
     waitForSync: () =>
-      waitUntil(() => expect(select(selectLastSyncedAt)).not.toBeNull()),
+      waitUntil(() => expect(selectState(selectLastSyncedAt)).not.toBeNull()),
   };
 }
 
@@ -89,7 +98,9 @@ it('reports a failure and keeps the queue when the server is unavailable', async
 
   await phone.signIn();
 
-  await waitUntil(() => expect(phone.select(selectSyncPhase)).toBe('failed'));
+  await waitUntil(() =>
+    expect(phone.selectState(selectSyncPhase)).toBe('failed'),
+  );
   expect(await countPendingChanges(phone.runtime.database.reader)).toBe(1);
 });
 
@@ -98,7 +109,7 @@ it('sends the kept queue after an expired session is renewed', async () => {
   await addTestRecords(phone.runtime.database, {});
   await phone.signIn();
   await waitUntil(() =>
-    expect(phone.select(selectIsSessionExpired)).toBe(true),
+    expect(phone.selectState(selectIsSessionExpired)).toBe(true),
   );
   Object.assign(phone.routes, EMPTY_SYNC_ROUTES);
 
@@ -120,7 +131,7 @@ it("does not push one account's rows to the next when the account changes mid-sy
   await phone.signIn('first');
 
   await waitUntil(() =>
-    expect(phone.select(selectSyncPhase)).toBe('ownerConflict'),
+    expect(phone.selectState(selectSyncPhase)).toBe('ownerConflict'),
   );
   expect(phone.getRequests(PUSH)).toEqual([]);
 });

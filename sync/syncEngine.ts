@@ -3,6 +3,12 @@ import {readData, type Api} from '../api/client';
 import type {Database, Queries} from '../database/database';
 import {setValue} from '../database/keyValues';
 import {CLOCK_OFFSET_KEY} from '../database/syncedRows';
+import {
+  findDuplicateImports,
+  hasUnpushedImports,
+  markImportsPushed,
+  mergeDuplicateImports,
+} from '../database/syncImports';
 import {claimRows, getSyncCursor, setSyncCursor} from '../database/syncOwner';
 import {
   dequeueChanges,
@@ -53,7 +59,9 @@ async function pullChanges(context: SyncContext): Promise<void> {
     );
     const clockOffsetMs = page.serverTime - Date.now();
     await writeUnlessAborted(context, async transaction => {
+      const duplicates = await findDuplicateImports(transaction, page.changes);
       await applyRemoteChanges(transaction, page.changes);
+      await mergeDuplicateImports(transaction, duplicates);
       await setSyncCursor(transaction, page.syncedAt);
       await setValue(transaction, CLOCK_OFFSET_KEY, String(clockOffsetMs));
     });
@@ -110,6 +118,10 @@ async function pushChanges(context: SyncContext): Promise<void> {
     getQueuedChanges(context.database.reader, MAX_BATCH_SIZE);
   let batch = await getBatch();
   while (batch.length > 0) {
+    // An unconditional write would request another sync and defeat the backoff.
+    if (await hasUnpushedImports(context.database.reader)) {
+      await writeUnlessAborted(context, markImportsPushed);
+    }
     await pushInParts(context, batch);
     batch = await getBatch();
   }

@@ -34,6 +34,8 @@ export const records = sqliteTable(
     // The columns below never leave the phone.
     spinePhotoPath: text(),
     spineText: text(),
+    /** Added by an import on this phone, and since neither edited nor pushed. */
+    isUnpushedImport: integer({mode: 'boolean'}).notNull().default(false),
     // Derived from the synced columns by `getDerivedColumns`.
     nameKey: text().notNull(),
     searchText: text().notNull(),
@@ -45,6 +47,9 @@ export const records = sqliteTable(
     index('records_master_id').on(table.masterId),
     index('records_barcode').on(table.barcode),
     index('records_name_key').on(table.nameKey),
+    index('records_unpushed_imports')
+      .on(table.importKey)
+      .where(sql`is_unpushed_import`),
     // One index for each sort order. Each ends with `searchText`, so a search
     // reads only the rows that match.
     index('records_by_added')

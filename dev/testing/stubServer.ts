@@ -1,16 +1,30 @@
-/** Returns the reply's body, or a `Response` for any status but 200. */
+/**
+ * Returns the reply's body, or a `Response` for any status but 200. Undefined
+ * fails the request with a network error.
+ */
 type RouteHandler = (request: {body: unknown; url: URL}) => unknown;
+
+interface SentRequest {
+  route: string;
+  authorization: string | null;
+  body: unknown;
+}
+
+export function replyWithError(status: number, code: string): RouteHandler {
+  return () => Response.json({code, message: code}, {status});
+}
 
 /** A `fetch` that answers from `routes`, whose keys are `METHOD /path`. */
 export function createStubServer(routes: Record<string, RouteHandler>) {
-  const requests: {route: string; body: unknown}[] = [];
+  const requests: SentRequest[] = [];
 
   async function fetch(input: RequestInfo | URL): Promise<Response> {
     const request = new Request(input);
     const url = new URL(request.url);
     const route = `${request.method} ${url.pathname}`;
     const body: unknown = JSON.parse((await request.text()) || 'null');
-    requests.push({route, body});
+    const authorization = request.headers.get('authorization');
+    requests.push({route, authorization, body});
     const reply = await routes[route]?.({body, url});
     if (reply === undefined) {
       throw new TypeError(`the stub server has no reply for ${route}`);
@@ -18,13 +32,13 @@ export function createStubServer(routes: Record<string, RouteHandler>) {
     return reply instanceof Response ? reply : Response.json(reply);
   }
 
+  const getRequests = (route: string) =>
+    requests.filter(request => request.route === route);
+
   return {
     fetch,
     routes,
-    /** Returns the body of each request to `route`, in order. */
-    getBodies: (route: string) =>
-      requests.flatMap(request =>
-        request.route === route ? [request.body] : [],
-      ),
+    getRequests,
+    getBodies: (route: string) => getRequests(route).map(({body}) => body),
   };
 }

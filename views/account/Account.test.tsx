@@ -3,10 +3,7 @@ import {countRecords} from '../../database/recordsList';
 import {claimRows} from '../../database/syncOwner';
 import {getQueuedChanges, rejectChanges} from '../../database/syncQueue';
 import {pressSheetButton, renderScreen} from '../../dev/testing/renderScreen';
-import {
-  createScriptedFetch,
-  replyWithError,
-} from '../../dev/testing/scriptedFetch';
+import {createStubServer, replyWithError} from '../../dev/testing/stubServer';
 import {addTestRecords} from '../../dev/testing/testRecords';
 import {createTestRuntime} from '../../dev/testing/testRuntime';
 import {expireSession} from '../../store/account';
@@ -26,7 +23,7 @@ async function renderAccount({
   isOnline = true,
   isSignedIn = false,
 } = {}) {
-  const server = createScriptedFetch(routes);
+  const server = createStubServer(routes);
   const runtime = await createTestRuntime({
     isOnline,
     services: {fetch: server.fetch, ...services},
@@ -184,6 +181,21 @@ describe('signed in', () => {
     await pressSheetButton('Delete account');
 
     expect(await screen.findByText(/One step is left/)).toBeOnTheScreen();
+  });
+
+  it("removes another account's spine photos with its records", async () => {
+    const {runtime, dispatch} = await renderSignedIn();
+    const {fileStore} = runtime.services;
+    await fileStore.writeFile('spines/a.jpg', new Uint8Array(1));
+    await act(() =>
+      addTestRecords(runtime.database, {spinePhotoPath: 'spines/a.jpg'}),
+    );
+    await dispatch(setSyncPhase('ownerConflict'));
+
+    await pressButton('Remove them from this phone');
+    await pressSheetButton('Remove');
+
+    expect(await fileStore.listFiles('spines')).toEqual([]);
   });
 
   it("keeps another account's records when their removal is cancelled", async () => {

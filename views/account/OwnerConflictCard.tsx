@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {useDialogs} from '../../components/dialogs/dialogs';
 import {useToast} from '../../components/useToast';
+import {removeUnusedSpinePhotos} from '../../database/spinePhotos';
 import {
   mergeRowsIntoAccount,
   replaceRowsWithAccount,
@@ -22,7 +23,7 @@ interface OwnerConflictCardProps {
 /** Asks before the rows of the previous account are uploaded to this one. */
 export function OwnerConflictCard({userId, counts}: OwnerConflictCardProps) {
   const {formatMessage} = useIntl();
-  const {database, store} = useRuntime();
+  const {database, services, store} = useRuntime();
   const {confirmAction} = useDialogs();
   const {runAction} = useToast();
 
@@ -44,6 +45,9 @@ export function OwnerConflictCard({userId, counts}: OwnerConflictCardProps) {
     });
     if (isConfirmed) {
       await resolveConflict(replaceRowsWithAccount);
+      await runAction(() =>
+        removeUnusedSpinePhotos(database.reader, services.fileStore),
+      );
     }
   }
 

@@ -1,9 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderScreen} from '../../dev/testing/renderScreen';
-import {
-  createScriptedFetch,
-  replyWithError,
-} from '../../dev/testing/scriptedFetch';
+import {createStubServer, replyWithError} from '../../dev/testing/stubServer';
 import {createTestRuntime} from '../../dev/testing/testRuntime';
 import {selectSignedInUserId} from '../../store/account';
 import {EmailSignIn} from './EmailSignIn';
@@ -23,7 +20,7 @@ const typeText = async (label, text) => {
 };
 
 async function submitAddress(routes = {}, email = ' ada@example.com ') {
-  const server = createScriptedFetch({
+  const server = createStubServer({
     [REQUEST]: () => new Response(null, {status: 204}),
     ...routes,
   });
