@@ -237,3 +237,61 @@ describe('editing a swept record', () => {
     expect(navigator.close).toHaveBeenCalled();
   });
 });
+
+describe('editing a record that has no spine text', () => {
+  beforeEach(async () => {
+    const [record] = await addTestRecords(runtime.database, {
+      ...PINK_MOON,
+      source: 'import',
+      barcode: '0093624755524',
+    });
+    ({navigator} = await renderScreen(
+      <EditRecord recordId={record.id} />,
+      runtime,
+    ));
+    await screen.findByText('Edit record');
+  });
+
+  it('makes a Correction for the saved name', async () => {
+    await pickRelease('Change album', BLUE);
+
+    await pressButton('Save');
+
+    expect(
+      await identifyText(runtime, {kind: 'spine', text: 'JONI MITCHELL BLUE'}),
+    ).toMatchObject({
+      isCorrection: true,
+      candidates: [{release: BLUE, score: 1}],
+    });
+  });
+
+  it('still matches the previous name to its own album', async () => {
+    await pickRelease('Change album', BLUE);
+
+    await pressButton('Save');
+
+    expect(
+      await identifyText(runtime, {
+        kind: 'spine',
+        text: 'NICK DRAKE PINK MOON',
+      }),
+    ).toMatchObject({candidates: [{release: PINK_MOON}]});
+  });
+
+  it('drops the barcode when another album is picked after unlinking', async () => {
+    await pressButton('Unlink from the catalogue');
+
+    await pickRelease('Search the catalogue', BLUE);
+
+    expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('');
+  });
+
+  it('drops the barcode when it is renamed to a different record', async () => {
+    await typeText('Title', 'Five Leaves Left');
+    await pressButton('Save');
+
+    await pressSheetButton('A different record');
+
+    expect(await getStoredRecords()).toMatchObject([{barcode: null}]);
+  });
+});

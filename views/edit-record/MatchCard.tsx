@@ -34,7 +34,8 @@ function usePressings(releaseId: number | null) {
 export function MatchCard() {
   const {formatMessage} = useIntl();
   const navigator = useNavigator();
-  const {values, setValues, setFieldValue} = useFormikContext<FormValues>();
+  const {initialValues, values, setValues, setFieldValue} =
+    useFormikContext<FormValues>();
   const {match} = values;
   const pressings = usePressings(match?.releaseId ?? null);
 
@@ -45,12 +46,13 @@ export function MatchCard() {
     if (isSameAlbum && !isPressingConfirmed) {
       return;
     }
+    const previousMatch = match ?? initialValues.match;
     void setValues({
       ...values,
       ...getReleaseValues(release),
       // The old release's barcode would make Dig identify it as this record.
       barcode:
-        match === null || match.releaseId === release.releaseId
+        previousMatch === null || previousMatch.releaseId === release.releaseId
           ? values.barcode
           : '',
       match: release.releaseId === null ? null : pickReleaseFields(release),

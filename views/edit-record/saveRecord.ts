@@ -29,13 +29,13 @@ export async function saveNewRecord(
 /**
  * Writes the fields that differ from `record`, as it was when the form opened,
  * so that a change synced since then survives. A changed match also becomes a
- * Correction for the text on the spine.
+ * Correction for the spine text, or for the saved name if there is none.
  */
 export async function saveEditedRecord(
   transaction: Queries,
   record: VinylRecord,
   fields: RecordFields,
-): Promise<{hasCorrection: boolean}> {
+): Promise<{hasSpineCorrection: boolean}> {
   const isMatchChanged =
     fields.releaseId !== record.releaseId ||
     (fields.releaseId === null &&
@@ -56,12 +56,21 @@ export async function saveEditedRecord(
     await restoreRecord(transaction, record);
     await updateRecord(transaction, record.id, changes);
   }
-  if (!isMatchChanged || record.spineText === null) {
-    return {hasCorrection: false};
+  if (!isMatchChanged) {
+    return {hasSpineCorrection: false};
   }
-  await saveCorrection(transaction, record.spineText, {
-    releaseId: fields.releaseId,
-    recordId: record.id,
-  });
-  return {hasCorrection: true};
+  const {releaseId, artist, title} = fields;
+  if (record.spineText !== null) {
+    await saveCorrection(transaction, record.spineText, {
+      releaseId,
+      recordId: record.id,
+    });
+  } else if (releaseId !== null) {
+    // The previous name is not a key: it is the correct text of another album.
+    await saveCorrection(transaction, `${artist} ${title}`, {
+      releaseId,
+      recordId: null,
+    });
+  }
+  return {hasSpineCorrection: record.spineText !== null};
 }

@@ -31,6 +31,9 @@ export function useSubmitRecord(
     ) {
       return values;
     }
+    // A barcode that was not retyped belongs to the release that is unlinked.
+    const unlinkedBarcode =
+      values.barcode === record?.barcode ? '' : values.barcode;
     return chooseOption<FormValues>({
       title: formatMessage(messages.renamedTitle),
       body: formatMessage(messages.renamedBody, {
@@ -45,7 +48,7 @@ export function useSubmitRecord(
           description: formatMessage(messages.keepLinkHint),
         },
         {
-          value: {...values, match: null},
+          value: {...values, match: null, barcode: unlinkedBarcode},
           icon: 'disconnect',
           label: formatMessage(messages.dropLink),
           description: formatMessage(messages.dropLinkHint),
@@ -66,11 +69,11 @@ export function useSubmitRecord(
         {title: fields.title},
       );
     }
-    const {hasCorrection} = await database.write(transaction =>
+    const {hasSpineCorrection} = await database.write(transaction =>
       saveEditedRecord(transaction, record, fields),
     );
     return formatMessage(
-      hasCorrection ? messages.savedWithCorrection : messages.saved,
+      hasSpineCorrection ? messages.savedWithCorrection : messages.saved,
     );
   }
 
