@@ -17,4 +17,7 @@ export const messages = defineScopedMessages('components', {
   badBarcodeTitle: 'Check that barcode',
   badCheckDigit:
     'The check digit is wrong, so a number was mistyped. Include the small digits at each end.',
+  ownerConflict:
+    'This phone has another account’s records. Nothing syncs until you choose what to do with them.',
+  resolveOwnerConflict: 'Choose',
 });

@@ -7,8 +7,8 @@ import {Header} from '../../components/Header';
 import {messages as componentMessages} from '../../components/messages';
 import {Screen} from '../../components/Screen';
 import {useAlbumSearch} from '../../components/useAlbumSearch';
+import {useCloseWithSelection} from '../../components/useCloseWithSelection';
 import {GUTTER} from '../../helpers/theme';
-import {useNavigator} from '../../services/navigator';
 import type {RouteProps} from '../../services/routes';
 import {messages} from './messages';
 
@@ -17,7 +17,7 @@ export function CatalogSearch({
   onSelect,
 }: RouteProps['CatalogSearch']) {
   const {formatMessage} = useIntl();
-  const navigator = useNavigator();
+  const selectRelease = useCloseWithSelection(onSelect);
   const [text, setText] = useState(initialQuery);
   const search = useAlbumSearch(text);
   return (
@@ -33,10 +33,7 @@ export function CatalogSearch({
       </View>
       <AlbumSearchResults
         search={search}
-        onSelect={async album => {
-          await navigator.close();
-          onSelect(album.release);
-        }}
+        onSelect={album => selectRelease(album.release)}
       />
     </Screen>
   );

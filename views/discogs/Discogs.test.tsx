@@ -8,6 +8,7 @@ import {
 import {createTestRuntime} from '../../dev/testing/testRuntime';
 import {selectAccount} from '../../store/account';
 import {setServerUnreachable} from '../../store/discogs';
+import {setSyncPhase} from '../../store/syncStatus';
 import {Discogs} from './Discogs';
 
 const DISCONNECTED = {connection: null};
@@ -34,8 +35,8 @@ async function renderDiscogs({isSignedIn = true, status, routes} = {}) {
   if (isSignedIn) {
     setTestAccount(runtime.store, status);
   }
-  await renderScreen(<Discogs />, runtime);
-  return {...runtime, server};
+  const {navigator} = await renderScreen(<Discogs />, runtime);
+  return {...runtime, server, navigator};
 }
 
 it.each([DISCONNECTED, createDiscogsStatus()])(
@@ -156,4 +157,15 @@ it('loads the status on retry after a failure', async () => {
   fireEvent.press(screen.getByText('Try again'));
 
   expect(await screen.findByText('collector')).toBeOnTheScreen();
+});
+
+it('leads to Account while an owner conflict blocks sync', async () => {
+  const {store, navigator} = await renderDiscogs({
+    status: createDiscogsStatus(),
+  });
+  await act(async () => store.dispatch(setSyncPhase('ownerConflict')));
+
+  fireEvent.press(screen.getByLabelText('Choose'));
+
+  expect(navigator.open).toHaveBeenCalledWith('Account', {});
 });

@@ -6,6 +6,7 @@ import {Header} from '../../components/Header';
 import {DiscogsCredit} from '../../components/media/DiscogsCredit';
 import {useActiveConnection} from '../../components/media/useActiveConnection';
 import {Notice} from '../../components/Notice';
+import {OwnerConflictNotice} from '../../components/OwnerConflictNotice';
 import {Screen} from '../../components/Screen';
 import {SkeletonRows} from '../../components/Skeleton';
 import {
@@ -81,6 +82,7 @@ export function Discogs() {
   return (
     <Screen isScrollable header={titledHeader}>
       {offlineNotice}
+      <OwnerConflictNotice />
       <ConnectionDetails connection={connection} />
       <View>
         <DiscogsCredit />

@@ -7,8 +7,8 @@ import {Header} from '../../components/Header';
 import {ReleaseRow} from '../../components/ReleaseRow';
 import {Screen} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
+import {useCloseWithSelection} from '../../components/useCloseWithSelection';
 import {GUTTER} from '../../helpers/theme';
-import {useNavigator} from '../../services/navigator';
 import type {RouteProps} from '../../services/routes';
 import {filterPressings} from './filterPressings';
 import {messages} from './messages';
@@ -19,7 +19,7 @@ export function PressingPicker({
   onSelect,
 }: RouteProps['PressingPicker']) {
   const {formatMessage} = useIntl();
-  const navigator = useNavigator();
+  const selectRelease = useCloseWithSelection(onSelect);
   const [filter, setFilter] = useState('');
   const pressings = filterPressings(releases, filter);
   return (
@@ -55,10 +55,7 @@ export function PressingPicker({
         renderItem={({item: pressing}) => (
           <PressingRow
             pressing={pressing}
-            onPress={async () => {
-              await navigator.close();
-              onSelect(pressing);
-            }}
+            onPress={() => selectRelease(pressing)}
           />
         )}
       />

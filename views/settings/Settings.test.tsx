@@ -3,6 +3,7 @@ import {pressSheetButton, renderScreen} from '../../dev/testing/renderScreen';
 import {grantTestPremium} from '../../dev/testing/testPremium';
 import {createTestRuntime} from '../../dev/testing/testRuntime';
 import {setStorePurchase} from '../../store/entitlement';
+import {setSyncPhase} from '../../store/syncStatus';
 import {Settings} from './Settings';
 
 async function renderSettings() {
@@ -108,4 +109,12 @@ it("opens the store's subscriptions page for a subscriber", async () => {
   expect(services.links.openedUrls).toEqual([
     'https://apps.apple.com/account/subscriptions',
   ]);
+});
+
+it('says that an owner conflict blocks sync', async () => {
+  const {store} = await renderSettings();
+
+  await act(async () => store.dispatch(setSyncPhase('ownerConflict')));
+
+  expect(screen.getByText(/Nothing syncs until/)).toBeOnTheScreen();
 });

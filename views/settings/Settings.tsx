@@ -1,6 +1,7 @@
 import {useIntl} from 'react-intl';
 import {AppText} from '../../components/AppText';
 import {Header} from '../../components/Header';
+import {OwnerConflictNotice} from '../../components/OwnerConflictNotice';
 import {Screen} from '../../components/Screen';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useServices} from '../../services/services';
@@ -20,6 +21,7 @@ export function Settings() {
       header={
         <Header kind="back" title={formatMessage(commonMessages.settings)} />
       }>
+      <OwnerConflictNotice />
       <AccountSection />
       <PremiumSection />
       <AppearanceSection />
