@@ -11,8 +11,6 @@ import {
 import {ViewSearch, type ViewMatch} from './viewSearch';
 
 const IMAGE_SHORT_SIDE = 320;
-/** Above the phone's, because so many views give an impostor more chances. */
-const EXHAUSTIVE_MATCH_MARGIN = 0.17;
 /** Each scale shows edges that the others miss. */
 const DETECTION_SCALES = [1, 0.7, 1.4];
 const OUTLINES_PER_SCALE = 6;
@@ -43,12 +41,7 @@ export async function searchExhaustively(
   );
 
   const scaledFrame = await readScaledFrame(frame, IMAGE_SHORT_SIDE);
-  const search = new ViewSearch(
-    model,
-    [covers],
-    scaledFrame,
-    EXHAUSTIVE_MATCH_MARGIN,
-  );
+  const search = new ViewSearch(model, [covers], scaledFrame);
   await search.tryOutlines(outlines, [0]);
   await search.tryOutlines(outlines, [1, 3, 2]);
   await search.tryMeanView();

@@ -22,7 +22,7 @@ const WEIGHT_PER_MARGIN = 10;
 /** A narrower match may be a chance one that a later view would beat. */
 const DECISIVE_MARGIN = 0.22;
 /** Refinement also flatters a look-alike, so a match then needs more margin. */
-const REFINEMENT_PENALTY = 0.02;
+const REFINED_MATCH_MARGIN = 0.18;
 
 function findBestMatch(matches: readonly ViewMatch[]): ViewMatch {
   return matches.reduce((best, match) =>
@@ -33,13 +33,12 @@ function findBestMatch(matches: readonly ViewMatch[]): ViewMatch {
 /** Matches views of one frame against the indexes, and remembers each result. */
 export class ViewSearch {
   readonly matches: ViewMatch[] = [];
-  private marginPenalty = 0;
+  private matchMargin = MATCH_MARGIN;
 
   constructor(
     private readonly model: CoverModel,
     private readonly sources: readonly CoverSource[],
     private readonly scaledFrame: ScaledFrame,
-    private readonly matchMargin = MATCH_MARGIN,
   ) {}
 
   getBestMatch(): ViewMatch {
@@ -72,7 +71,7 @@ export class ViewSearch {
     start: ViewMatch,
     stepShares: readonly number[],
   ): Promise<void> {
-    this.marginPenalty = REFINEMENT_PENALTY;
+    this.matchMargin = REFINED_MATCH_MARGIN;
     let best = start;
     for (const step of stepShares) {
       for (let side = 0; side < 4; side++) {
@@ -118,7 +117,7 @@ export class ViewSearch {
     const match = await matchEmbedding(
       this.sources,
       view.embedding,
-      this.matchMargin + this.marginPenalty,
+      this.matchMargin,
     );
     this.matches.push({...view, ...match});
   }

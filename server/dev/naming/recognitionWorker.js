@@ -5,5 +5,5 @@ import {register as registerModules} from 'tsx/esm/api';
 registerCommonJs();
 registerModules();
 
-export const {identifyEmbedding, identifyPhoto} =
+export const {prepareThread, identifyEmbedding, identifyPhoto} =
   await import('../../src/naming/recognitionWorker.ts');

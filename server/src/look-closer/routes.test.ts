@@ -10,6 +10,9 @@ import {setUpTestDatabase} from '../../dev/testing/testDatabase';
 import {createPremiumProofs} from '../entitlements/premiumProof';
 import {lookCloserRoutes} from './routes';
 
+// A photo that matches nothing runs the whole search and OCR.
+vi.setConfig({testTimeout: 60_000});
+
 const database = setUpTestDatabase();
 const getRecognition = setUpTestRecognition();
 const {signProof, requirePremium} = createPremiumProofs('x'.repeat(32));

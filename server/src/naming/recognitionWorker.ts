@@ -25,6 +25,10 @@ async function loadCovers(): Promise<CoverSource> {
   return (covers ??= await loadMemoryCoverSource(await loadCatalog()));
 }
 
+export async function prepareThread(): Promise<void> {
+  await loadCovers();
+}
+
 export async function identifyEmbedding(
   embedding: Float32Array,
 ): Promise<NamingReply> {

@@ -19,7 +19,9 @@ const RETRY_AFTER_MS = 2000;
  * Returns a function that runs the task `name` on threads of its own, so that
  * neither the event loop nor the other task waits for it.
  */
-export function createTaskRunner<Name extends keyof Tasks>(
+export function createTaskRunner<
+  Name extends 'identifyEmbedding' | 'identifyPhoto',
+>(
   app: FastifyInstance,
   {workerUrl, catalogPath, modelPath, threadCount}: RecognitionOptions,
   name: Name,
@@ -28,6 +30,23 @@ export function createTaskRunner<Name extends keyof Tasks>(
   let pool: Piscina | undefined;
   let taskCount = 0;
   app.addHook('onClose', () => pool?.destroy());
+
+  const startPool = () => {
+    const logError = (error: unknown) =>
+      app.log.error({err: error}, `${name} worker failed`);
+    const threads = new Piscina({
+      filename: workerUrl.href,
+      name,
+      minThreads: threadCount,
+      maxThreads: threadCount,
+      workerData: {catalogPath, modelPath},
+    }).on('error', logError);
+    // Loading a large index is a task of its own, so that no timeout aborts it.
+    for (let index = 0; index < threadCount; index++) {
+      threads.run(null, {name: 'prepareThread'}).catch(logError);
+    }
+    return threads;
+  };
 
   return async (
     input: Parameters<Tasks[Name]>[0],
@@ -40,13 +59,7 @@ export function createTaskRunner<Name extends keyof Tasks>(
         RETRY_AFTER_MS,
       );
     }
-    pool ??= new Piscina({
-      filename: workerUrl.href,
-      name,
-      minThreads: threadCount,
-      maxThreads: threadCount,
-      workerData: {catalogPath, modelPath},
-    }).on('error', error => app.log.error({err: error}, 'worker failed'));
+    pool ??= startPool();
     const signal = AbortSignal.timeout(timeoutMs);
     taskCount++;
     try {
