@@ -33,9 +33,9 @@ function createResponseError(response: Response, text: string): ApiError {
 async function fetchWithTimeout(send: typeof fetch, request: ApiRequest) {
   const {timeoutMs = DEFAULT_TIMEOUT_MS, signal: callerSignal} = request;
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  callerSignal.addEventListener('abort', abort);
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  callerSignal.addEventListener('abort', abortRequest);
   try {
     if (callerSignal.aborted) {
       throw new Error('signal is already aborted');
@@ -52,7 +52,7 @@ async function fetchWithTimeout(send: typeof fetch, request: ApiRequest) {
     throw new ApiError('network', `request failed: ${error}`);
   } finally {
     clearTimeout(timer);
-    callerSignal.removeEventListener('abort', abort);
+    callerSignal.removeEventListener('abort', abortRequest);
   }
 }
 

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
 import {
   createStylesHook,
@@ -23,6 +24,8 @@ export interface ButtonProps {
   /** A screen has one `primary` button. */
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
+  /** A drawn logo, shown where `icon` would be. */
+  logo?: ReactNode;
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -34,6 +37,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  logo,
   isCompact,
   isDisabled,
   isBusy,
@@ -57,7 +61,8 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={theme[color]} />
       ) : (
-        icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />
+        (logo ??
+        (icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />))
       )}
       <AppText
         variant={isCompact ? 'captionStrong' : 'bodyStrong'}

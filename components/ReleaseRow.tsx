@@ -32,7 +32,7 @@ export function ReleaseRow({
     <>
       <Cover release={release} size={52} />
       <View style={styles.names}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {release.title}
         </AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={2}>

@@ -26,7 +26,7 @@ export interface ReleaseIdentifiers {
   barcodes: string[];
 }
 
-// How long to wait before trying a release again that gave nothing.
+// The retry intervals for a release whose last lookup had no result.
 const COVER_RETRY_INTERVAL_MS = 24 * 60 * 60_000;
 const IDENTIFIER_RETRY_INTERVAL_MS = 30 * COVER_RETRY_INTERVAL_MS;
 

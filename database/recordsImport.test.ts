@@ -129,7 +129,7 @@ it.each([
   expect(await getStoredRecords()).toHaveLength(2);
 });
 
-it('does not want again a record that was moved to the shelf', async () => {
+it('adds no wantlist entry for a record that was moved to the shelf', async () => {
   const {added} = await importDrafts({...PRESSING, status: 'wanted'});
   await editRecord(added[0], {status: 'owned'});
 

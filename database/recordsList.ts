@@ -46,8 +46,8 @@ const MAX_SEARCH_TOKEN_COUNT = 20;
  * Numbers, and scripts that are written without spaces, match anywhere.
  */
 function createTokenCondition(token: string): SQL {
-  const needle = /^[a-z]+$/.test(token) ? ` ${token}` : token;
-  return sql`instr(${records.searchText}, ${needle}) > 0`;
+  const substring = /^[a-z]+$/.test(token) ? ` ${token}` : token;
+  return sql`instr(${records.searchText}, ${substring}) > 0`;
 }
 
 function createSearchCondition(searchQuery: string): SQL | undefined {

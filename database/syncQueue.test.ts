@@ -79,6 +79,7 @@ it.each([
     [
       'spinePhotoPath',
       'spineText',
+      'isUnpushedImport',
       'nameKey',
       'searchText',
       'artistSortKey',

@@ -15,7 +15,7 @@ import {upsertRows} from './upsertRows';
 const getId = (change: Change) => change.id;
 
 /** On a tie, a queued row is kept: the server decides when it is pushed. */
-async function getWinningChanges(
+async function getNewerChanges(
   transaction: Queries,
   tableName: SyncedTableName,
   changes: readonly Change[],
@@ -56,13 +56,13 @@ export async function applyRemoteChanges(
       continue;
     }
     const table = SYNCED_TABLES[tableName];
-    const winners = await getWinningChanges(
+    const newerChanges = await getNewerChanges(
       transaction,
       tableName,
       tableChanges,
     );
-    const deletions = winners.filter(change => change.fields === null);
-    const upserts = winners.filter(change => change.fields !== null);
+    const deletions = newerChanges.filter(change => change.fields === null);
+    const upserts = newerChanges.filter(change => change.fields !== null);
     await transaction
       .delete(table)
       .where(inArray(table.id, deletions.map(getId)));

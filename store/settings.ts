@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
+import type {RecordSort} from '../database/recordsList';
 import type {ColorScheme} from '../helpers/theme';
 
 export type ThemePreference = ColorScheme | 'system';
@@ -7,7 +8,7 @@ export type ThemePreference = ColorScheme | 'system';
 export interface SettingsState {
   themePreference: ThemePreference;
   shelfLayout: 'grid' | 'list';
-  shelfSort: 'recent' | 'artist' | 'title' | 'year';
+  shelfSort: RecordSort;
   usageCounts: boolean;
   /** Random, and sent only with usage events. */
   installId: string;

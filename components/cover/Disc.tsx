@@ -40,16 +40,16 @@ export function Disc({size, labelColor = 'accent', isSpinning}: DiscProps) {
         <Circle
           cx={50}
           cy={50}
-          r={49.7}
+          r={49.6}
           fill="#0B0A09"
-          stroke="#39322C"
-          strokeWidth={0.5}
+          stroke="#5A5048"
+          strokeWidth={0.7}
         />
-        <G fill="#FFFFFF" opacity={0.06}>
+        <G fill="#FFFFFF" opacity={0.09}>
           <Path d="M50 50 66.8 4A49 49 0 0 1 94.4 29.3zM50 50 33.2 96A49 49 0 0 1 5.6 70.7z" />
           <Path d="M50 50 78.1 9.9A49 49 0 0 1 87.5 18.5zM50 50 21.9 90.1A49 49 0 0 1 12.5 81.5z" />
         </G>
-        <G fill="none" stroke="#FFFFFF" strokeOpacity={0.09} strokeWidth={0.45}>
+        <G fill="none" stroke="#FFFFFF" strokeOpacity={0.16} strokeWidth={0.45}>
           {GROOVE_RADII.map(radius => (
             <Circle key={radius} cx={50} cy={50} r={radius} />
           ))}

@@ -19,6 +19,8 @@ export function SearchInput(props: SearchInputProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      // A placeholder cannot wrap, so at full scale it is truncated.
+      maxFontSizeMultiplier={props.value === '' ? 1.4 : 2}
       maxLength={MAX_QUERY_LENGTH}
       trailing={
         props.value !== '' && (

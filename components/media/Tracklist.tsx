@@ -17,7 +17,7 @@ import {useRecordMedia} from './useRecordMedia';
 
 const SKELETON_WIDTHS = ['70%', '50%', '62%', '44%'] as const;
 
-function Row({row}: {row: TracklistRow}) {
+function TrackRow({row}: {row: TracklistRow}) {
   const styles = useStyles();
   const {formatMessage} = useIntl();
   if (row.kind === 'side' || row.kind === 'heading') {
@@ -49,7 +49,7 @@ function Row({row}: {row: TracklistRow}) {
   );
 }
 
-/** What stands in for the tracks when there are none to show. */
+/** Rendered instead of the tracks when there are none. */
 function TracklistStatus({
   release,
   query,
@@ -129,7 +129,7 @@ export function Tracklist({release}: {release: ReleaseFields}) {
     <View>
       {'track' in rows[0] && title}
       {rows.map((row, index) => (
-        <Row key={index} row={row} />
+        <TrackRow key={index} row={row} />
       ))}
       <DiscogsCredit releaseId={release.releaseId} />
     </View>

@@ -7,7 +7,7 @@ import {Touchable} from '../Touchable';
 import {useActiveConnection} from './useActiveConnection';
 import {useWantlistSummary} from './useWantlistSummary';
 
-function Banner({connection}: {connection: DiscogsConnection}) {
+function ConnectedBanner({connection}: {connection: DiscogsConnection}) {
   const styles = useStyles();
   const navigator = useNavigator();
   const {icon, color, text} = useWantlistSummary(connection);
@@ -31,7 +31,7 @@ function Banner({connection}: {connection: DiscogsConnection}) {
 /** Renders nothing unless Discogs is connected. */
 export function WantlistSyncBanner() {
   const connection = useActiveConnection();
-  return connection && <Banner connection={connection} />;
+  return connection && <ConnectedBanner connection={connection} />;
 }
 
 const useStyles = createStylesHook(theme => ({

@@ -13,7 +13,7 @@ import {Icon} from '../Icon';
 import {messages} from './messages';
 import {useActiveConnection} from './useActiveConnection';
 
-const MARKS = {
+const SYNC_ICONS = {
   pending: {
     icon: 'cloud-sync',
     color: 'textMuted',
@@ -25,21 +25,26 @@ const MARKS = {
 
 type WantedRecord = Pick<VinylRecord, 'id' | 'releaseId'>;
 
-function getMark(
+function getSyncIcon(
   {releaseId}: WantedRecord,
   {wantlist}: DiscogsConnection,
   isUnpushed: boolean,
 ) {
   if (releaseId === null) {
-    return MARKS.unlinked;
+    return SYNC_ICONS.unlinked;
   }
   if (isUnpushed || wantlist.pendingReleaseIds.includes(releaseId)) {
-    return MARKS.pending;
+    return SYNC_ICONS.pending;
   }
-  return wantlist.refusedReleaseIds.includes(releaseId) ? MARKS.refused : null;
+  return wantlist.refusedReleaseIds.includes(releaseId)
+    ? SYNC_ICONS.refused
+    : null;
 }
 
-function Mark(props: {record: WantedRecord; connection: DiscogsConnection}) {
+function ConnectedSyncIcon(props: {
+  record: WantedRecord;
+  connection: DiscogsConnection;
+}) {
   const {record, connection} = props;
   const {formatMessage} = useIntl();
   const {data: unpushedIds = []} = useLiveQuery(
@@ -49,11 +54,11 @@ function Mark(props: {record: WantedRecord; connection: DiscogsConnection}) {
     ),
     WANTLIST_QUEUE_TABLES,
   );
-  const mark = getMark(record, connection, unpushedIds.length > 0);
+  const syncIcon = getSyncIcon(record, connection, unpushedIds.length > 0);
   return (
-    mark && (
-      <View role="img" aria-label={formatMessage(mark.label)}>
-        <Icon name={mark.icon} size={18} color={mark.color} />
+    syncIcon && (
+      <View role="img" aria-label={formatMessage(syncIcon.label)}>
+        <Icon name={syncIcon.icon} size={18} color={syncIcon.color} />
       </View>
     )
   );
@@ -62,5 +67,7 @@ function Mark(props: {record: WantedRecord; connection: DiscogsConnection}) {
 /** Marks a wanted record that is not on the connected Discogs wantlist. */
 export function WantlistSyncIcon({record}: {record: WantedRecord}) {
   const connection = useActiveConnection();
-  return connection && <Mark record={record} connection={connection} />;
+  return (
+    connection && <ConnectedSyncIcon record={record} connection={connection} />
+  );
 }

@@ -10,6 +10,10 @@ export const messages = defineScopedMessages('media', {
   itunesCredit: 'Provided courtesy of iTunes',
   appleMusic: 'Apple Music',
   listenOnAppleMusic: 'Listen to {title} on Apple Music',
+  discogs: 'Discogs',
+  discogsDisconnected: 'Bring your collection and wantlist',
+  discogsConnected: 'Connected as {username}',
+  discogsRevoked: 'Reconnect to keep your wantlist in step',
   discogsCredit: 'Data provided by Discogs.',
 
   tracklist: 'Tracklist',

@@ -97,7 +97,7 @@ export function useRecordActions(record: VinylRecord, onDeleted?: () => void) {
     editAction,
     deleteAction,
     openMenu,
-    /** For the control that stands for the record in a list. */
+    /** For the record's row or tile in a list. */
     pressableProps: {
       onPress: () => navigator.open('RecordDetail', {recordId: id}),
       onLongPress: openMenu,

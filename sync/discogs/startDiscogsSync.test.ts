@@ -112,7 +112,7 @@ it('does not merge again when only the acknowledgement fails', async () => {
   expect(countRequests(RECORDS_ROUTE)).toBe(1);
 });
 
-it("leaves another phone's import alone", async () => {
+it("does not apply another phone's import", async () => {
   const {countRequests} = await startTask(FINISHED_IMPORT);
 
   await advanceTime(5_000);
@@ -160,7 +160,7 @@ it('reports an unreachable server', async () => {
   expect(select(selectIsServerUnreachable)).toBe(true);
 });
 
-it('forgets the connection on sign-out', async () => {
+it('clears the connection on sign-out', async () => {
   const {store, select} = await startTask({wantlist: {isReading: true}});
 
   store.dispatch(clearAccount());

@@ -5,7 +5,7 @@ import type {BatchResult} from './batchResult';
 import {learnCovers} from './learnCovers';
 import {learnIdentifiers} from './learnIdentifiers';
 
-/** The pause between batches leaves the processor to the screen and camera. */
+/** The delay between batches leaves CPU time for rendering and the camera. */
 const BATCH_INTERVAL_MS = 2_000;
 
 function startBatches(

@@ -2,12 +2,11 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
+import {DiscogsRow} from '../../components/media/DiscogsRow';
 import {SectionTitle} from '../../components/SectionTitle';
-import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
+import {SettingsGroup} from '../../components/SettingsRow';
 import {createStylesHook, radii} from '../../helpers/theme';
-import {useNavigator} from '../../services/navigator';
 import type {Account} from '../../store/account';
-import {selectDiscogsConnection} from '../../store/discogs';
 import {useAppSelector} from '../../store/store';
 import {selectSyncPhase} from '../../store/syncStatus';
 import {messages} from './messages';
@@ -20,31 +19,6 @@ import {useAccountCounts} from './useAccountCounts';
 interface AccountDetailsProps {
   account: Account;
   onDeleted: SessionActionsProps['onDeleted'];
-}
-
-function DiscogsRow() {
-  const {formatMessage} = useIntl();
-  const navigator = useNavigator();
-  const connection = useAppSelector(selectDiscogsConnection);
-  const description =
-    connection === null
-      ? formatMessage(messages.discogsDisconnected)
-      : formatMessage(
-          connection.isRevoked
-            ? messages.discogsRevoked
-            : messages.discogsConnected,
-          {
-            username: connection.username,
-          },
-        );
-  return (
-    <SettingsRow
-      icon="link"
-      title={formatMessage(messages.discogs)}
-      description={description}
-      onPress={() => navigator.open('Discogs', {})}
-    />
-  );
 }
 
 export function AccountDetails({account, onDeleted}: AccountDetailsProps) {

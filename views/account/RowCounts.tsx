@@ -1,28 +1,18 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {StatRow} from '../../components/StatRow';
 import {messages} from './messages';
 import type {AccountCounts} from './useAccountCounts';
 
 const COUNT_NAMES = ['ownedCount', 'wantedCount', 'digCount'] as const;
 
 export function RowCounts({counts}: {counts: AccountCounts}) {
-  const {formatMessage, formatNumber} = useIntl();
+  const {formatMessage} = useIntl();
   return (
-    <View style={styles.row}>
-      {COUNT_NAMES.map(name => (
-        <View key={name} accessible style={styles.count}>
-          <AppText variant="headline">{formatNumber(counts[name])}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatMessage(messages[name], counts)}
-          </AppText>
-        </View>
-      ))}
-    </View>
+    <StatRow
+      stats={COUNT_NAMES.map(name => ({
+        count: counts[name],
+        label: formatMessage(messages[name], counts),
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
-  count: {flexGrow: 1},
-});

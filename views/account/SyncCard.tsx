@@ -1,10 +1,10 @@
 import {useIntl, type MessageDescriptor} from 'react-intl';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Icon, type IconName} from '../../components/Icon';
+import type {IconName} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
+import {StatusLine} from '../../components/StatusLine';
 import {useToast} from '../../components/useToast';
 import {retryRejectedChanges} from '../../database/syncQueue';
 import {createStylesHook, type ColorName} from '../../helpers/theme';
@@ -98,15 +98,12 @@ export function SyncCard({counts}: {counts: AccountCounts}) {
 
   return (
     <Card>
-      <View accessible aria-live="polite" style={styles.status}>
-        <Icon name={icon} color={color} />
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong">{formatMessage(title)}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatMessage(description, {...counts, syncedAt})}
-          </AppText>
-        </View>
-      </View>
+      <StatusLine
+        icon={icon}
+        color={color}
+        text={formatMessage(title)}
+        detail={formatMessage(description, {...counts, syncedAt})}
+      />
       {counts.rejectedCount > 0 && (
         <Notice
           icon="exclamation-circle"
@@ -130,7 +127,5 @@ export function SyncCard({counts}: {counts: AccountCounts}) {
 }
 
 const useStyles = createStylesHook(theme => ({
-  status: {flexDirection: 'row', alignItems: 'center', gap: 14},
-  texts: {flex: 1},
   divider: {height: 1, backgroundColor: theme.border},
 }));

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {PlaceholderArt} from '../../components/cover/PlaceholderArt';
+import {BlankSleeve} from '../../components/cover/BlankSleeve';
 import {Icon} from '../../components/Icon';
 import {createStylesHook, radii} from '../../helpers/theme';
 
@@ -13,14 +13,12 @@ function PhoneWithShelf({rotation}: {rotation: string}) {
       <View style={styles.speaker} />
       <View style={styles.grid}>
         {ALBUM_KEYS.map(albumKey => (
-          <View key={albumKey} style={styles.sleeve}>
-            <PlaceholderArt
-              albumKey={albumKey}
-              artist=""
-              title=""
-              size={SLEEVE_SIZE}
-            />
-          </View>
+          <BlankSleeve
+            key={albumKey}
+            albumKey={albumKey}
+            size={SLEEVE_SIZE}
+            style={styles.sleeve}
+          />
         ))}
       </View>
     </View>
@@ -71,7 +69,7 @@ const useStyles = createStylesHook(theme => ({
     flexWrap: 'wrap',
     gap: 4,
   },
-  sleeve: {borderRadius: 3, overflow: 'hidden'},
+  sleeve: {borderRadius: 3},
   badge: {
     zIndex: 1,
     width: 52,

@@ -49,10 +49,6 @@ export const messages = defineScopedMessages('account', {
   replaceConfirm: 'Remove',
 
   connectionsSection: 'Connections',
-  discogs: 'Discogs',
-  discogsDisconnected: 'Bring your collection and wantlist',
-  discogsConnected: 'Connected as {username}',
-  discogsRevoked: 'Needs to be reconnected',
 
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {readData} from '../../api/client';
-import {useDiscogsSignIn} from '../../components/media/useDiscogsSignIn';
 import {useRuntime} from '../../store/runtime';
+import {signInWithDiscogs} from '../../sync/discogs/connection';
 import {completeSignIn} from '../../sync/session';
 
 /** Signs in through a provider's own sheet. Cancelling there is not an error. */
@@ -18,7 +18,7 @@ export function useProviderSignIn() {
       const body = await services.googleSignIn.requestCredential();
       return body && readData(api.anonymous.POST('/auth/google', {body}));
     },
-    discogs: useDiscogsSignIn(),
+    discogs: () => signInWithDiscogs(runtime),
   };
 
   return useMutation({

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
+import {StatusLine} from '../../components/StatusLine';
 import {useNavigator} from '../../services/navigator';
 import {
   selectOwnImport,
@@ -13,7 +14,6 @@ import {useAppSelector} from '../../store/store';
 import {requestImport} from '../../sync/discogs/connection';
 import {ImportProgress} from './ImportProgress';
 import {messages} from './messages';
-import {StatusLine} from './StatusLine';
 import {useDiscogsAction} from './useDiscogsAction';
 
 function describeLastImport(

@@ -7,6 +7,7 @@ import {Disc} from '../../components/cover/Disc';
 import {useDialogs} from '../../components/dialogs/dialogs';
 import {useWantlistSummary} from '../../components/media/useWantlistSummary';
 import {SectionTitle} from '../../components/SectionTitle';
+import {StatusLine} from '../../components/StatusLine';
 import type {DiscogsConnection} from '../../store/discogs';
 import {requestSync} from '../../store/syncStatus';
 import {
@@ -16,7 +17,6 @@ import {
 } from '../../sync/discogs/connection';
 import {CollectionCard} from './CollectionCard';
 import {messages} from './messages';
-import {StatusLine} from './StatusLine';
 import {useDiscogsAction} from './useDiscogsAction';
 
 interface ConnectionProps {

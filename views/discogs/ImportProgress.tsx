@@ -3,6 +3,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ProgressBar} from '../../components/ProgressBar';
+import {StatusLine} from '../../components/StatusLine';
 import {selectIsOnline} from '../../store/connectivity';
 import {
   selectIsServerUnreachable,
@@ -12,7 +13,6 @@ import {
 import {useAppSelector, type RootState} from '../../store/store';
 import {deleteImport} from '../../sync/discogs/connection';
 import {messages} from './messages';
-import {StatusLine} from './StatusLine';
 import {useDiscogsAction} from './useDiscogsAction';
 
 function selectHint(state: RootState, {isRevoked, delay}: DiscogsConnection) {

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {Disc} from '../../components/cover/Disc';
-import {PlaceholderArt} from '../../components/cover/PlaceholderArt';
+import {SleeveFan} from '../../components/cover/SleeveFan';
 import {Icon} from '../../components/Icon';
 import {createStylesHook, radii} from '../../helpers/theme';
 
@@ -16,20 +16,11 @@ export function LinkIllustration() {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.stage}>
-      <View style={styles.fan}>
-        {SLEEVES.map(({albumKey, translateX, rotate}) => (
-          <View
-            key={albumKey}
-            style={[styles.sleeve, {transform: [{translateX}, {rotate}]}]}>
-            <PlaceholderArt
-              albumKey={albumKey}
-              artist=""
-              title=""
-              size={SLEEVE_SIZE}
-            />
-          </View>
-        ))}
-      </View>
+      <SleeveFan
+        sleeves={SLEEVES}
+        sleeveSize={SLEEVE_SIZE}
+        style={styles.fan}
+      />
       <Icon name="swap" size={26} color="accent" />
       <View style={styles.platter}>
         <Disc size={92} />
@@ -52,7 +43,6 @@ const useStyles = createStylesHook(theme => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  sleeve: {position: 'absolute', overflow: 'hidden', borderRadius: radii.cover},
   platter: {
     padding: 6,
     borderRadius: radii.round,

@@ -57,7 +57,7 @@ export function CodeStep({email, onChangeAddress}: CodeStepProps) {
   const codeRequest = useCodeRequest(() => {
     setCode('');
     verification.reset();
-    countdown.restart();
+    countdown.restartCountdown();
     showToast(formatMessage(messages.resent));
   });
 

@@ -100,7 +100,7 @@ it.each([
   );
 });
 
-it('holds back a new code at first', async () => {
+it('offers no new code during the resend delay', async () => {
   await submitAddress();
 
   await screen.findByText(/ask for a new code in/);

@@ -15,5 +15,5 @@ export function useCountdown(durationSeconds: number) {
     }
   }, [isRunning]);
 
-  return {remainingSeconds, restart: () => setStartedAt(Date.now())};
+  return {remainingSeconds, restartCountdown: () => setStartedAt(Date.now())};
 }

@@ -5,17 +5,18 @@ import {Card} from '../../components/Card';
 import {useDialogs} from '../../components/dialogs/dialogs';
 import {Icon} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
+import {StatRow} from '../../components/StatRow';
 import {Touchable} from '../../components/Touchable';
 import type {ImportPreview} from '../../csv/previewImport';
 import {records, type RecordStatus} from '../../database/schema/records';
 import {messages} from './messages';
 
-interface DestinationProps {
+interface DestinationPickerProps {
   status: RecordStatus;
   onChange: (status: RecordStatus) => void;
 }
 
-function Destination({status, onChange}: DestinationProps) {
+function DestinationPicker({status, onChange}: DestinationPickerProps) {
   const {formatMessage} = useIntl();
   const {chooseOption} = useDialogs();
 
@@ -54,7 +55,7 @@ interface PreviewSummaryProps {
 }
 
 export function PreviewSummary({preview, onChangeStatus}: PreviewSummaryProps) {
-  const {formatMessage, formatNumber} = useIntl();
+  const {formatMessage} = useIntl();
   const {status, linkedCount, ignoredHeaders} = preview;
   const totals = [
     {count: preview.additions.length, name: messages.newCount, color: 'new'},
@@ -71,27 +72,17 @@ export function PreviewSummary({preview, onChangeStatus}: PreviewSummaryProps) {
   ] as const;
   return (
     <View style={styles.summary}>
-      <Card style={styles.totals}>
-        {totals.map(({count, name, color}) => (
-          <View
-            key={name.id}
-            accessible
-            aria-label={`${count} ${formatMessage(name)}`}
-            role="group"
-            style={styles.total}>
-            <AppText
-              variant="headline"
-              color={count === 0 ? 'textMuted' : color}>
-              {formatNumber(count)}
-            </AppText>
-            <AppText variant="caption" color="textMuted">
-              {formatMessage(name)}
-            </AppText>
-          </View>
-        ))}
+      <Card>
+        <StatRow
+          stats={totals.map(({count, name, color}) => ({
+            count,
+            label: formatMessage(name),
+            color: count === 0 ? 'textMuted' : color,
+          }))}
+        />
       </Card>
       {status !== null && (
-        <Destination status={status} onChange={onChangeStatus} />
+        <DestinationPicker status={status} onChange={onChangeStatus} />
       )}
       {preview.additions.length + linkedCount === 0 && (
         <Notice
@@ -119,8 +110,6 @@ export function PreviewSummary({preview, onChangeStatus}: PreviewSummaryProps) {
 
 const styles = StyleSheet.create({
   summary: {gap: 8, paddingTop: 4},
-  totals: {flexDirection: 'row', flexWrap: 'wrap'},
-  total: {flexGrow: 1},
   destinationCard: {paddingVertical: 4},
   destination: {flexDirection: 'row', alignItems: 'center', gap: 8},
   fill: {flex: 1},

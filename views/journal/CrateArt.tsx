@@ -1,6 +1,5 @@
-import {StyleSheet, View} from 'react-native';
-import {PlaceholderArt} from '../../components/cover/PlaceholderArt';
-import {radii} from '../../helpers/theme';
+import {StyleSheet} from 'react-native';
+import {SleeveFan} from '../../components/cover/SleeveFan';
 
 const SLEEVE_SIZE = 116;
 
@@ -13,27 +12,10 @@ const SLEEVES = [
 /** Three fanned sleeves, for the empty journal. */
 export function CrateArt() {
   return (
-    <View style={styles.art}>
-      {SLEEVES.map(({albumKey, translateX, translateY, rotate}) => (
-        <View
-          key={albumKey}
-          style={[
-            styles.sleeve,
-            {transform: [{translateX}, {translateY}, {rotate}]},
-          ]}>
-          <PlaceholderArt
-            albumKey={albumKey}
-            artist=""
-            title=""
-            size={SLEEVE_SIZE}
-          />
-        </View>
-      ))}
-    </View>
+    <SleeveFan sleeves={SLEEVES} sleeveSize={SLEEVE_SIZE} style={styles.art} />
   );
 }
 
 const styles = StyleSheet.create({
   art: {width: SLEEVE_SIZE, height: SLEEVE_SIZE + 24},
-  sleeve: {position: 'absolute', borderRadius: radii.cover, overflow: 'hidden'},
 });

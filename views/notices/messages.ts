@@ -4,7 +4,7 @@ export const messages = defineScopedMessages('notices', {
   title: 'Notices',
   discogsTitle: 'Discogs',
   discogsBody:
-    'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.\n\nThe catalog on your phone is built from Discogs’ monthly data dump, which is in the public domain (CC0).',
+    'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.\n\nThe catalogue on your phone is built from Discogs’ monthly data dump, which is in the public domain (CC0).',
   previewsTitle: 'Previews',
   previewsBody:
     'Song previews are provided courtesy of iTunes. They are streamed, never saved.',

@@ -1,8 +1,8 @@
 import {useIntl} from 'react-intl';
+import {DiscogsRow} from '../../components/media/DiscogsRow';
 import {SettingsGroup, SettingsRow} from '../../components/SettingsRow';
 import {useNavigator} from '../../services/navigator';
 import {selectAccount, selectIsSessionExpired} from '../../store/account';
-import {selectDiscogsConnection} from '../../store/discogs';
 import {useAppSelector} from '../../store/store';
 import {messages} from './messages';
 
@@ -25,23 +25,9 @@ function useAccountTexts() {
   };
 }
 
-function useDiscogsDescription(): string {
-  const {formatMessage} = useIntl();
-  const connection = useAppSelector(selectDiscogsConnection);
-  if (connection === null) {
-    return formatMessage(messages.discogsHint);
-  }
-  return formatMessage(
-    connection.isRevoked ? messages.discogsRevoked : messages.discogsConnected,
-    {username: connection.username},
-  );
-}
-
 export function AccountSection() {
-  const {formatMessage} = useIntl();
   const navigator = useNavigator();
   const accountTexts = useAccountTexts();
-  const discogsDescription = useDiscogsDescription();
   return (
     <SettingsGroup>
       <SettingsRow
@@ -49,12 +35,7 @@ export function AccountSection() {
         {...accountTexts}
         onPress={() => navigator.open('Account', {})}
       />
-      <SettingsRow
-        icon="link"
-        title={formatMessage(messages.discogs)}
-        description={discogsDescription}
-        onPress={() => navigator.open('Discogs', {})}
-      />
+      <DiscogsRow />
     </SettingsGroup>
   );
 }

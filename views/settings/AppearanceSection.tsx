@@ -1,9 +1,8 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {BuzzPattern} from '../../components/BuzzPattern';
 import {useDialogs} from '../../components/dialogs/dialogs';
 import {SettingsRow} from '../../components/SettingsRow';
 import {playOutcomeHaptics} from '../../dig/haptics';
-import {radii, useTheme} from '../../helpers/theme';
 import {useServices} from '../../services/services';
 import {
   selectThemePreference,
@@ -15,7 +14,6 @@ import {messages} from './messages';
 import {SettingsSection} from './SettingsSection';
 
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
-const PULSE_WIDTHS = {owned: [36], wanted: [10, 10]};
 
 function ThemeRow() {
   const {formatMessage} = useIntl();
@@ -47,25 +45,15 @@ function ThemeRow() {
   );
 }
 
-function BuzzRow({outcome}: {outcome: keyof typeof PULSE_WIDTHS}) {
+function BuzzRow({outcome}: {outcome: 'owned' | 'wanted'}) {
   const {formatMessage} = useIntl();
   const {haptics} = useServices();
-  const backgroundColor = useTheme()[outcome];
   return (
     <SettingsRow
       icon="shake"
       title={formatMessage(messages[`${outcome}Buzz`])}
       description={formatMessage(messages[`${outcome}BuzzHint`])}
-      trailing={
-        <View style={styles.pulses}>
-          {PULSE_WIDTHS[outcome].map((width, index) => (
-            <View
-              key={index}
-              style={[styles.pulse, {width, backgroundColor}]}
-            />
-          ))}
-        </View>
-      }
+      trailing={<BuzzPattern outcome={outcome} size="thick" />}
       onPress={() => playOutcomeHaptics(haptics, outcome)}
     />
   );
@@ -81,8 +69,3 @@ export function AppearanceSection() {
     </SettingsSection>
   );
 }
-
-const styles = StyleSheet.create({
-  pulses: {flexDirection: 'row', gap: 6},
-  pulse: {height: 10, borderRadius: radii.round},
-});

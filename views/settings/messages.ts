@@ -7,10 +7,6 @@ export const messages = defineScopedMessages('settings', {
   signedInWith:
     'Signed in with {provider, select, apple {Apple} google {Google} discogs {Discogs} other {email}}',
   sessionExpired: 'Sign in again to keep syncing',
-  discogs: 'Discogs',
-  discogsHint: 'Bring your collection and wantlist',
-  discogsConnected: 'Connected as {username}',
-  discogsRevoked: 'Reconnect to keep your wantlist in step',
 
   premium: 'Premium',
   getPremium: 'Get Riffle Premium',
@@ -43,7 +39,7 @@ export const messages = defineScopedMessages('settings', {
   usageCountsHint: 'Anonymous, like digs finished',
   privacy: 'Privacy',
   notices: 'Notices and licences',
-  catalog: 'Catalog of {date}',
+  catalog: 'Catalogue of {date}',
   catalogSize:
     '{releaseCount, plural, one {# pressing} other {# pressings}} · {megabytes} MB',
   version: 'Riffle {version}',

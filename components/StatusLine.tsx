@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Icon, type IconName} from '../../components/Icon';
-import type {ColorName} from '../../helpers/theme';
+import type {ColorName} from '../helpers/theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
 
 interface StatusLineProps {
   icon: IconName;
@@ -17,9 +17,9 @@ export function StatusLine({
   detail,
 }: StatusLineProps) {
   return (
-    <View style={styles.row}>
+    <View accessible aria-live="polite" style={styles.row}>
       <Icon name={icon} color={color} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <AppText variant="bodyStrong">{text}</AppText>
         <AppText variant="caption" color="textMuted">
           {detail}
