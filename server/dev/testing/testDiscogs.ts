@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {InjectOptions} from 'fastify';
 import {runInTransaction, type Database} from '../../src/database/database';
 import {discogsRoutes} from '../../src/discogs/routes';
@@ -9,39 +8,25 @@ import type {RecordChange, RecordFields} from '../../src/sync/changeSchema';
 import {createFakeAccount} from '../discogs/fakeAccounts';
 import {FakeJobQueue} from './fakeJobQueue';
 import {createTestApp, createTestSession} from './testApp';
+import {createRecordChange} from './testChanges';
 import {createTestRelease, startTestProviders} from './testProviders';
 
 export const USERNAME = 'collector';
 
-function createWantedFields(releaseId: number): RecordFields {
-  const {masterId, artist, title, label, catalogNo, year, format, country} =
-    createTestRelease(releaseId);
-  return {
-    ...{
+function createWantedChange(releaseId: number, fields?: Partial<RecordFields>) {
+  const {masterId, artist, title} = createTestRelease(releaseId);
+  return createRecordChange(
+    {
       releaseId,
       masterId,
       artist,
       title,
-      label,
-      catalogNo,
-      year,
-      format,
-      country,
+      status: 'wanted',
+      source: 'dig',
+      ...fields,
     },
-    createdAt: Date.now(),
-    barcode: null,
-    status: 'wanted',
-    source: 'dig',
-    confidence: 1,
-    manuallyCorrected: false,
-    isPressingConfirmed: false,
-    notes: null,
-    rating: null,
-    mediaCondition: null,
-    sleeveCondition: null,
-    collectionFolder: null,
-    importKey: null,
-  };
+    {updatedAt: Date.now()},
+  );
 }
 
 /** The Discogs routes, a signed-in account, and a Discogs user with `lists`. */
@@ -63,13 +48,18 @@ export async function startDiscogsApp(
   await app.listen({host: '127.0.0.1', port: 0});
   const {accountId, headers} = await createTestSession(database);
 
-  const send = (method: InjectOptions['method'], url: string, body?: object) =>
-    app.inject({method, url, body, headers});
+  const sendRequest = (
+    method: InjectOptions['method'],
+    url: string,
+    body?: object,
+  ) => app.inject({method, url, body, headers});
 
   /** Does what the phone and its browser do, up to the return to the app. */
-  async function authorize(consentQuery = `username=${USERNAME}`) {
+  async function authorizeAttempt(consentQuery = `username=${USERNAME}`) {
     const {authorizeUrl, attemptSecret} = (
-      await send('POST', '/auth/discogs/attempts', {returnUrl: APP_RETURN_URL})
+      await sendRequest('POST', '/auth/discogs/attempts', {
+        returnUrl: APP_RETURN_URL,
+      })
     ).json();
     const consent = await fetch(
       `${authorizeUrl.replace('authorize', 'consent')}&${consentQuery}`,
@@ -95,23 +85,22 @@ export async function startDiscogsApp(
     accountId,
     remote,
     jobQueue,
-    send,
-    authorize,
-    connect: async (consentQuery?: string) =>
-      send('PUT', '/discogs', (await authorize(consentQuery)).body),
+    sendRequest,
+    authorizeAttempt,
+    connectDiscogs: async (consentQuery?: string) =>
+      sendRequest(
+        'PUT',
+        '/discogs',
+        (await authorizeAttempt(consentQuery)).body,
+      ),
     getConnection: async () =>
-      (await send('GET', '/discogs')).json().connection,
+      (await sendRequest('GET', '/discogs')).json().connection,
     async syncWantlist({isManual = true} = {}) {
-      await send('POST', '/discogs/wantlist/sync', {isManual});
+      await sendRequest('POST', '/discogs/wantlist/sync', {isManual});
       await jobQueue.runDueJobs();
     },
     pushWant: (releaseId: number, fields?: Partial<RecordFields>) =>
-      pushChange({
-        table: 'records',
-        id: randomUUID(),
-        updatedAt: Date.now(),
-        fields: {...createWantedFields(releaseId), ...fields},
-      }),
+      pushChange(createWantedChange(releaseId, fields)),
     /** Null `fields` deletes the record. */
     pushEdit: (record: RecordChange, fields: RecordFields | null) =>
       pushChange({...record, updatedAt: record.updatedAt + 1, fields}),
@@ -127,6 +116,6 @@ export async function startConnectedApp(
   ...parameters: Parameters<typeof startDiscogsApp>
 ) {
   const context = await startDiscogsApp(...parameters);
-  await context.connect();
+  await context.connectDiscogs();
   return context;
 }

@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {Type, type Static} from 'typebox';
+import {NullableText} from '../commonSchemas';
 import type {Queries} from '../database/database';
 import {accounts, PROVIDERS} from './schema';
 
@@ -7,7 +8,7 @@ export const AccountSchema = Type.Object(
   {
     userId: Type.String(),
     provider: Type.Enum(PROVIDERS),
-    displayName: Type.Union([Type.String(), Type.Null()]),
+    displayName: NullableText,
   },
   {$id: 'Account'},
 );

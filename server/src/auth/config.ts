@@ -1,6 +1,6 @@
-import {envSchema} from 'env-schema';
 import {createRemoteJWKSet} from 'jose';
-import {Type, type Static} from 'typebox';
+import {Type} from 'typebox';
+import {PemKey, readEnvironment, RequiredText} from '../environment';
 import {createAppleTokenClient} from './appleTokenClient';
 import {createSmtpMailer} from './mailer';
 import type {AuthOptions} from './routes';
@@ -8,23 +8,19 @@ import type {AuthOptions} from './routes';
 const APPLE_ORIGIN = 'https://appleid.apple.com';
 const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 
-const RequiredText = Type.String({minLength: 1});
-
 const AuthConfigSchema = Type.Object({
   SMTP_URL: Type.String({pattern: '^smtps?://'}),
   MAIL_FROM: RequiredText,
   APPLE_BUNDLE_ID: RequiredText,
   APPLE_TEAM_ID: RequiredText,
   APPLE_SIGN_IN_KEY_ID: RequiredText,
-  APPLE_SIGN_IN_PRIVATE_KEY: Type.String({pattern: 'BEGIN PRIVATE KEY'}),
+  APPLE_SIGN_IN_PRIVATE_KEY: PemKey,
   GOOGLE_CLIENT_IDS: RequiredText,
 });
 
 /** Creates the real clients from the environment. */
 export function loadAuthOptions(): AuthOptions {
-  const config = envSchema<Static<typeof AuthConfigSchema>>({
-    schema: {...AuthConfigSchema},
-  });
+  const config = readEnvironment(AuthConfigSchema);
   return {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     apple: {

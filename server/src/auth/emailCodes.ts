@@ -1,6 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 import type {Queries} from '../database/database';
+import {MINUTE_MS} from '../durations';
 import {HttpError} from '../errors';
 import type {Secrets} from '../secrets';
 import {emailCodes} from './schema';
@@ -20,7 +21,7 @@ export async function createEmailCode(
     emailDigest: secrets.getDigest(email),
     codeDigest: secrets.getDigest(`${email} ${code}`),
     attemptCount: 0,
-    expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000),
+    expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await queries
     .insert(emailCodes)

@@ -1,5 +1,6 @@
 import type {FastifyPluginAsyncTypebox} from '@fastify/type-provider-typebox';
 import {Type} from 'typebox';
+import {DAY_MS, HOUR_MS} from '../durations';
 import {HttpError} from '../errors';
 import {
   CODE_LENGTH,
@@ -10,9 +11,8 @@ import {
 import type {Mail, Mailer} from './mailer';
 import {signIn, SignInSchema} from './sessions';
 
-const HOUR_MS = 60 * 60_000;
 const HOURLY_ADDRESS_LIMIT = {max: 5, timeWindowMs: HOUR_MS};
-const DAILY_ADDRESS_LIMIT = {max: 15, timeWindowMs: 24 * HOUR_MS};
+const DAILY_ADDRESS_LIMIT = {max: 15, timeWindowMs: DAY_MS};
 
 const Email = Type.String({format: 'email', maxLength: 254});
 

@@ -1,5 +1,6 @@
 import type {FastifyPluginAsyncTypebox} from '@fastify/type-provider-typebox';
 import {Type} from 'typebox';
+import {HOUR_MS} from '../durations';
 import {addPeriodicTask} from '../periodicTask';
 import type {AppleTokenClient} from './appleTokenClient';
 import {deleteExpiredEmailCodes} from './emailCodes';
@@ -20,7 +21,7 @@ import {
   SignInSchema,
 } from './sessions';
 
-const CLEANUP_INTERVAL_MS = 60 * 60_000;
+const CLEANUP_INTERVAL_MS = HOUR_MS;
 const SIGN_IN_RATE_LIMIT = {max: 30, timeWindow: '1 minute'};
 
 const Token = Type.String({minLength: 1, maxLength: 8192});

@@ -8,10 +8,10 @@ import {
   type Identity,
 } from '../account/accounts';
 import type {Queries} from '../database/database';
+import {DAY_MS} from '../durations';
 import {HttpError} from '../errors';
 import {sessions} from './schema';
 
-const DAY_MS = 24 * 60 * 60_000;
 /** A session ends after this long without use. */
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 

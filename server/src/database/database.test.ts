@@ -1,51 +1,17 @@
-import {once} from 'node:events';
-import {connect, createServer} from 'node:net';
 import {sql} from 'drizzle-orm';
+import {createProxiedDatabase} from '../../dev/testing/proxiedDatabase';
 import {createTestApp, createTestSession} from '../../dev/testing/testApp';
 import {createRecordChange} from '../../dev/testing/testChanges';
 import {setUpTestDatabase} from '../../dev/testing/testDatabase';
 import {healthRoutes} from '../health/routes';
 import {applyChanges} from '../sync/changes';
 import {syncRows} from '../sync/schema';
-import {createDatabase, runInTransaction} from './database';
+import {runInTransaction} from './database';
 
 const database = setUpTestDatabase();
 
-/** A pool whose connections pass through a proxy that the test can cut. */
-async function createProxiedDatabase() {
-  const url = new URL(database.url);
-  const target = {host: url.hostname, port: Number(url.port || 5432)};
-  const sockets = [];
-  const state = {isDown: false};
-  const proxy = createServer(socket => {
-    if (state.isDown) {
-      socket.destroy();
-      return;
-    }
-    const upstream = connect(target);
-    sockets.push(socket, upstream);
-    socket
-      .on('error', () => {})
-      .pipe(upstream.on('error', () => {}))
-      .pipe(socket);
-  });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  url.host = `127.0.0.1:${proxy.address().port}`;
-  const proxied = createDatabase(url.href);
-  onTestFinished(async () => {
-    await proxied.$client.end();
-    proxy.close();
-  });
-  return {
-    proxied,
-    state,
-    dropConnections: () =>
-      sockets.splice(0).forEach(socket => socket.destroy()),
-  };
-}
-
 async function createAppThatDropsMidPush() {
-  const {proxied, dropConnections} = await createProxiedDatabase();
+  const {proxied, dropConnections} = await createProxiedDatabase(database.url);
   const {accountId} = await createTestSession(database);
   const app = await createTestApp(proxied);
   app.register(healthRoutes);
@@ -85,7 +51,7 @@ it('serves the request after a dropped one', async () => {
 });
 
 it('reports unhealthy while PostgreSQL is unreachable', async () => {
-  const {proxied, state} = await createProxiedDatabase();
+  const {proxied, state} = await createProxiedDatabase(database.url);
   const app = await createTestApp(proxied);
   app.register(healthRoutes);
   state.isDown = true;
@@ -94,7 +60,7 @@ it('reports unhealthy while PostgreSQL is unreachable', async () => {
 });
 
 it('frees the connection of a transaction that fails to begin', async () => {
-  const {proxied, dropConnections} = await createProxiedDatabase();
+  const {proxied, dropConnections} = await createProxiedDatabase(database.url);
   await proxied.execute(sql`select 1`);
   dropConnections();
 

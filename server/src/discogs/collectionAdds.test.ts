@@ -9,49 +9,55 @@ const ADD_REQUEST = /^POST .*folders\/1/;
 
 async function startCollectionApp(collection = []) {
   const context = await startConnectedApp(database, {collection});
-  const send = async (method, releaseId = 1) =>
-    (await context.send(method, `/discogs/collection/${releaseId}`)).json();
+  const requestCopy = async (method, releaseId = 1) =>
+    (
+      await context.sendRequest(method, `/discogs/collection/${releaseId}`)
+    ).json();
   return {
     ...context,
-    send,
+    requestCopy,
     getCopyIds: () => getReleaseIds(context.remote.collection),
   };
 }
 
 it('adds one copy', async () => {
-  const {send, getCopyIds} = await startCollectionApp();
+  const {requestCopy, getCopyIds} = await startCollectionApp();
 
-  expect(await send('PUT')).toEqual({state: 'present'});
+  expect(await requestCopy('PUT')).toEqual({state: 'present'});
   expect(getCopyIds()).toEqual([1]);
 });
 
 it('adds nothing when only asked for the state', async () => {
-  const {send, getCopyIds} = await startCollectionApp();
+  const {requestCopy, getCopyIds} = await startCollectionApp();
 
-  expect(await send('GET')).toEqual({state: 'absent'});
+  expect(await requestCopy('GET')).toEqual({state: 'absent'});
   expect(getCopyIds()).toEqual([]);
 });
 
 it('adds nothing when Discogs already has a copy', async () => {
-  const {send, getCopyIds} = await startCollectionApp([1]);
+  const {requestCopy, getCopyIds} = await startCollectionApp([1]);
 
-  await send('PUT');
+  await requestCopy('PUT');
 
   expect(getCopyIds()).toEqual([1]);
 });
 
 it('adds nothing on a second request while reads lag', async () => {
-  const {send, getCopyIds} = await startCollectionApp();
-  await send('PUT');
+  const {requestCopy, getCopyIds} = await startCollectionApp();
+  await requestCopy('PUT');
 
-  expect(await send('PUT')).toEqual({state: 'present'});
+  expect(await requestCopy('PUT')).toEqual({state: 'present'});
   expect(getCopyIds()).toEqual([1]);
 });
 
 it('adds one copy for concurrent requests', async () => {
-  const {send, getCopyIds} = await startCollectionApp();
+  const {requestCopy, getCopyIds} = await startCollectionApp();
 
-  await Promise.all([send('PUT'), send('PUT'), send('PUT')]);
+  await Promise.all([
+    requestCopy('PUT'),
+    requestCopy('PUT'),
+    requestCopy('PUT'),
+  ]);
 
   expect(getCopyIds()).toEqual([1]);
 });
@@ -64,71 +70,73 @@ describe('after an ambiguous failure', () => {
       status: 504,
       isAfterEffect,
     });
-    await context.send('PUT');
+    await context.requestCopy('PUT');
     return context;
   }
 
   it('does not resend while the result is unknown', async () => {
-    const {send, getCopyIds} = await failAdd({isAfterEffect: true});
+    const {requestCopy, getCopyIds} = await failAdd({isAfterEffect: true});
 
-    expect(await send('PUT')).toEqual({state: 'checking'});
+    expect(await requestCopy('PUT')).toEqual({state: 'checking'});
     expect(getCopyIds()).toEqual([1]);
   });
 
   it('reports the copy once reads show it', async () => {
-    const {send, jobQueue} = await failAdd({isAfterEffect: true});
+    const {requestCopy, jobQueue} = await failAdd({isAfterEffect: true});
 
     await jobQueue.runDueJobs(40_000);
 
-    expect(await send('GET')).toEqual({state: 'present'});
+    expect(await requestCopy('GET')).toEqual({state: 'present'});
   });
 
   it('reports absence after two minutes, without resending', async () => {
-    const {send, jobQueue, discogsTraffic} = await failAdd({
+    const {requestCopy, jobQueue, discogsTraffic} = await failAdd({
       isAfterEffect: false,
     });
 
     await jobQueue.runDueJobs(120_000);
 
-    expect(await send('GET')).toEqual({state: 'absent'});
+    expect(await requestCopy('GET')).toEqual({state: 'absent'});
     expect(discogsTraffic.getRequests(ADD_REQUEST)).toHaveLength(1);
   });
 
   it('accepts a new request after two minutes', async () => {
-    const {send, jobQueue, getCopyIds} = await failAdd({isAfterEffect: false});
+    const {requestCopy, jobQueue, getCopyIds} = await failAdd({
+      isAfterEffect: false,
+    });
     await jobQueue.runDueJobs(120_000);
 
-    await send('PUT');
+    await requestCopy('PUT');
 
     expect(getCopyIds()).toEqual([1]);
   });
 });
 
 it('accepts a new request as soon as a 429 has passed', async () => {
-  const {send, jobQueue, discogsTraffic} = await startCollectionApp();
+  const {requestCopy, jobQueue, discogsTraffic} = await startCollectionApp();
   discogsTraffic.failOnce({
     pattern: ADD_REQUEST,
     status: 429,
     retryAfterSeconds: 5,
   });
-  await send('PUT');
+  await requestCopy('PUT');
   await jobQueue.runDueJobs(5_000);
 
-  expect(await send('PUT')).toEqual({state: 'present'});
+  expect(await requestCopy('PUT')).toEqual({state: 'present'});
 });
 
 it('reports a release that Discogs refuses', async () => {
-  const {send} = await startCollectionApp();
+  const {requestCopy} = await startCollectionApp();
 
-  expect((await send('PUT', MAX_TEST_RELEASE_ID + 1)).code).toBe(
+  expect((await requestCopy('PUT', MAX_TEST_RELEASE_ID + 1)).code).toBe(
     'discogsRefused',
   );
 });
 
 it('marks the connection as revoked when the token is refused', async () => {
-  const {send, remote, getConnection} = await startCollectionApp();
+  const {requestCopy, remote, getConnection} = await startCollectionApp();
   remote.tokens = [];
 
-  expect((await send('PUT')).code).toBe('discogsRevoked');
+  expect((await requestCopy('PUT')).code).toBe('discogsRevoked');
   expect((await getConnection()).isRevoked).toBe(true);
 });

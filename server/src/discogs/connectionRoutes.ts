@@ -1,7 +1,8 @@
 import type {FastifyPluginAsyncTypebox} from '@fastify/type-provider-typebox';
 import {Type} from 'typebox';
 import {getSession, requireSession, SESSION_SECURITY} from '../auth/sessions';
-import {ReleaseParameters} from '../media/apiSchemas';
+import {ReleaseParameters} from '../commonSchemas';
+import {MINUTE_MS} from '../durations';
 import {isProviderError} from '../providers/providerError';
 import {
   addToCollection,
@@ -16,13 +17,13 @@ import {
   requireConnection,
   type DiscogsContext,
 } from './connections';
+import {deleteDuplicateWants} from './duplicateWants';
 import {startListRead} from './listReads';
 import type {Connection} from './schema';
 import {getStatus, StatusReply} from './status';
-import {deleteDuplicateWants} from './wantlistMerge';
-import {requeueRefusedWants} from './wantlistQueue';
+import {requeueRefusedWants} from './wants';
 
-const WANTLIST_MAX_AGE_MS = 15 * 60_000;
+const WANTLIST_MAX_AGE_MS = 15 * MINUTE_MS;
 
 const CollectionReply = Type.Object({state: Type.Enum(COLLECTION_STATES)});
 
@@ -32,7 +33,7 @@ export const connectionRoutes: FastifyPluginAsyncTypebox<{
   const {database, jobQueue} = context;
   app.addHook('onRequest', requireSession);
 
-  async function useConnection<Result>(
+  async function runWithConnection<Result>(
     accountId: string,
     work: (connection: Connection) => Promise<Result>,
   ): Promise<Result> {
@@ -119,7 +120,7 @@ export const connectionRoutes: FastifyPluginAsyncTypebox<{
       },
     },
     request =>
-      useConnection(getSession(request).accountId, async connection => ({
+      runWithConnection(getSession(request).accountId, async connection => ({
         state: await getCollectionState(
           context,
           connection,
@@ -141,7 +142,7 @@ export const connectionRoutes: FastifyPluginAsyncTypebox<{
       },
     },
     request =>
-      useConnection(getSession(request).accountId, async connection => ({
+      runWithConnection(getSession(request).accountId, async connection => ({
         state: await addToCollection(
           context,
           connection,

@@ -4,6 +4,7 @@ import {
   type Database,
   type Queries,
 } from '../database/database';
+import {MINUTE_MS} from '../durations';
 import {HttpError} from '../errors';
 import type {JobQueue} from '../jobs/jobQueue';
 import type {Secrets} from '../secrets';
@@ -19,7 +20,7 @@ export interface DiscogsContext {
 }
 
 /** An upper bound on how long Discogs takes to show a write in its reads. */
-export const READ_LAG_MS = 2 * 60_000;
+export const READ_LAG_MS = 2 * MINUTE_MS;
 
 export async function findConnection(
   queries: Queries,

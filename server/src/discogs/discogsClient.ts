@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Type} from 'typebox';
 import {isProviderError, ProviderError} from '../providers/providerError';
 import {parseReply, requestProvider} from '../providers/providerRequest';
-import type {Priority, RateLimiter} from '../providers/rateLimiter';
+import type {Priority, RateLimiter, Requester} from '../providers/rateLimiter';
 import {parseListPage, parseRelease} from './discogsReplies';
 
 export interface TokenPair {
@@ -74,12 +74,12 @@ export function createDiscogsClient(options: DiscogsClientOptions) {
   }
 
   const sendRequest = (
-    priority: Priority,
+    requester: Requester,
     method: string,
     path: string,
     authorization: string,
   ) =>
-    requestProvider(provider, priority, apiUrl + path, {
+    requestProvider(provider, requester, apiUrl + path, {
       method,
       headers: {authorization, 'user-agent': userAgent},
     });
@@ -91,17 +91,22 @@ export function createDiscogsClient(options: DiscogsClientOptions) {
     path: string,
   ) =>
     sendRequest(
-      priority,
+      {priority},
       method,
       `/users/${encodeURIComponent(user.username)}${path}`,
       getOAuthHeader(user.tokens),
     );
 
   return {
-    async createRequestToken(callbackUrl: string) {
+    async createRequestToken(callbackUrl: string, clientKey: string) {
       const header = getOAuthHeader(null, {oauth_callback: callbackUrl});
       const tokens = parseTokenPair(
-        await sendRequest('high', 'GET', '/oauth/request_token', header),
+        await sendRequest(
+          {priority: 'high', clientKey},
+          'GET',
+          '/oauth/request_token',
+          header,
+        ),
       );
       const query = new URLSearchParams({oauth_token: tokens.token});
       return {tokens, authorizeUrl: `${websiteUrl}/oauth/authorize?${query}`};
@@ -110,7 +115,12 @@ export function createDiscogsClient(options: DiscogsClientOptions) {
     async createAccessToken(requestTokens: TokenPair, verifier: string) {
       const header = getOAuthHeader(requestTokens, {oauth_verifier: verifier});
       return parseTokenPair(
-        await sendRequest('high', 'POST', '/oauth/access_token', header),
+        await sendRequest(
+          {priority: 'high'},
+          'POST',
+          '/oauth/access_token',
+          header,
+        ),
       );
     },
 
@@ -118,14 +128,14 @@ export function createDiscogsClient(options: DiscogsClientOptions) {
       const header = getOAuthHeader(tokens);
       return parseReply(
         Identity,
-        await sendRequest('high', 'GET', '/oauth/identity', header),
+        await sendRequest({priority: 'high'}, 'GET', '/oauth/identity', header),
       );
     },
 
-    async getRelease(releaseId: number, priority: Priority) {
+    async getRelease(releaseId: number, requester: Requester) {
       const header = `Discogs key=${consumer.key}, secret=${consumer.secret}`;
       return parseRelease(
-        await sendRequest(priority, 'GET', `/releases/${releaseId}`, header),
+        await sendRequest(requester, 'GET', `/releases/${releaseId}`, header),
       );
     },
 

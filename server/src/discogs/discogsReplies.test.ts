@@ -135,3 +135,7 @@ describe('parseListPage', () => {
     expect(parseTestRow({title: 'x'.repeat(900)}).title).toHaveLength(500);
   });
 });
+
+it('drops only the characters that PostgreSQL cannot store', () => {
+  expect(parseTestRow({title: 'A\u0000B\ud83c 🎹'}).title).toBe('AB 🎹');
+});

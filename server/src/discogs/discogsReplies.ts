@@ -1,6 +1,7 @@
 import {parseBarcode} from '@riffle/recognition/barcode';
 import {stripArtistSuffix} from '@riffle/recognition/text/normalize';
 import {Type, type Static} from 'typebox';
+import {NullableInteger, OptionalText} from '../commonSchemas';
 import {parseReply} from '../providers/providerRequest';
 
 // Each function builds its result field by field, so that nothing unlisted,
@@ -8,8 +9,7 @@ import {parseReply} from '../providers/providerRequest';
 
 const MAX_TEXT_LENGTH = 500;
 
-const OptionalText = Type.Optional(Type.String());
-const OptionalId = Type.Optional(Type.Union([Type.Integer(), Type.Null()]));
+const OptionalInteger = Type.Optional(NullableInteger);
 
 const Artists = Type.Array(
   Type.Object({name: Type.String(), join: OptionalText}),
@@ -26,7 +26,7 @@ const TrackReply = Type.Object(trackProperties);
 const ReleaseReply = Type.Object({
   title: Type.String(),
   artists: Artists,
-  master_id: OptionalId,
+  master_id: OptionalInteger,
   identifiers: Type.Optional(
     Type.Array(Type.Object({type: Type.String(), value: Type.String()})),
   ),
@@ -49,8 +49,8 @@ const ListRow = Type.Object({
   basic_information: Type.Object({
     title: Type.String(),
     artists: Artists,
-    master_id: OptionalId,
-    year: OptionalId,
+    master_id: OptionalInteger,
+    year: OptionalInteger,
     thumb: OptionalText,
     cover_image: OptionalText,
     labels: Type.Array(Type.Object({name: Type.String(), catno: OptionalText})),

@@ -17,10 +17,12 @@ const createIds = count => Array.from({length: count}, (_, index) => index + 1);
 
 async function startImport(lists) {
   const context = await startConnectedApp(database, lists);
-  const {connection} = (await context.send('POST', '/discogs/imports')).json();
+  const {connection} = (
+    await context.sendRequest('POST', '/discogs/imports')
+  ).json();
   const importUrl = `/discogs/imports/${connection.collectionImport.id}`;
   const getPage = (cursor = 0) =>
-    context.send('GET', `${importUrl}/records?cursor=${cursor}`);
+    context.sendRequest('GET', `${importUrl}/records?cursor=${cursor}`);
   return {
     ...context,
     importUrl,
@@ -148,30 +150,48 @@ it.each([250, 101])(
   },
 );
 
-it('joins the running import when started again', async () => {
-  const {send, importUrl} = await startImport({collection: [1]});
+it('ends with the rows read so far when a page always replies 404', async () => {
+  const context = await startImport({collection: createIds(150)});
+  const {getListPage} = context.clients.discogs;
+  vi.spyOn(context.clients.discogs, 'getListPage').mockImplementation(
+    (user, list, page) => getListPage(user, list, page === 1 ? page : 99),
+  );
 
-  const {connection} = (await send('POST', '/discogs/imports')).json();
+  await context.jobQueue.runDueJobs();
+
+  expect(await context.getProgress()).toMatchObject({
+    isFinished: true,
+    readCount: 100,
+    totalCount: 150,
+  });
+});
+
+it('joins the running import when started again', async () => {
+  const {sendRequest, importUrl} = await startImport({collection: [1]});
+
+  const {connection} = (await sendRequest('POST', '/discogs/imports')).json();
 
   expect(importUrl).toContain(connection.collectionImport.id);
 });
 
 it('reads no collection page after it is cancelled', async () => {
-  const {send, importUrl, jobQueue, discogsTraffic} = await startImport({
+  const {sendRequest, importUrl, jobQueue, discogsTraffic} = await startImport({
     collection: [1],
   });
 
-  await send('DELETE', importUrl);
+  await sendRequest('DELETE', importUrl);
   await jobQueue.runDueJobs();
 
   expect(discogsTraffic.getRequests(/folders\/0/)).toEqual([]);
 });
 
 it('deletes the stored rows when the phone acknowledges them', async () => {
-  const {send, importUrl, jobQueue} = await startImport({collection: [1]});
+  const {sendRequest, importUrl, jobQueue} = await startImport({
+    collection: [1],
+  });
   await jobQueue.runDueJobs();
 
-  const {connection} = (await send('DELETE', importUrl)).json();
+  const {connection} = (await sendRequest('DELETE', importUrl)).json();
 
   expect(connection).toMatchObject({
     importedAt: Date.now(),
@@ -194,9 +214,9 @@ it('hides an import from another account', async () => {
 });
 
 it('requires a connection', async () => {
-  const {send} = await startDiscogsApp(database);
+  const {sendRequest} = await startDiscogsApp(database);
 
-  expect((await send('POST', '/discogs/imports')).json().code).toBe(
+  expect((await sendRequest('POST', '/discogs/imports')).json().code).toBe(
     'discogsNotConnected',
   );
 });

@@ -2,8 +2,8 @@ import type {FastifyPluginAsyncTypebox} from '@fastify/type-provider-typebox';
 import {and, eq} from 'drizzle-orm';
 import {Type} from 'typebox';
 import {getSession, requireSession, SESSION_SECURITY} from '../auth/sessions';
+import {NullableInteger, NullableText} from '../commonSchemas';
 import {HttpError} from '../errors';
-import {NullableInteger, NullableText} from '../media/apiSchemas';
 import {
   requireConnection,
   updateConnection,

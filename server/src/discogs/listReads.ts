@@ -3,9 +3,9 @@ import {runInTransaction, type Queries} from '../database/database';
 import {listedArtCache} from '../media/mediaCache';
 import {isProviderError} from '../providers/providerError';
 import type {DiscogsContext} from './connections';
-import type {DiscogsUser, ListName} from './discogsClient';
+import type {DiscogsClient, DiscogsUser, ListName} from './discogsClient';
 import {discogsListReads, discogsListRows, type ListRead} from './schema';
-import {mergeWantlist} from './wantlistMerge';
+import {hasUnlistedWants, mergeWantlist} from './wantlistMerge';
 
 const MAX_PASS_COUNT = 3;
 
@@ -54,28 +54,50 @@ async function updateListRead(
   return rowCount === 1;
 }
 
+/** A page past the end of a list that has shrunk is returned as an empty last page. */
+async function fetchNextPage(
+  discogs: DiscogsClient,
+  user: DiscogsUser,
+  read: ListRead,
+) {
+  try {
+    const page = await discogs.getListPage(user, read.list, read.nextPage);
+    // A removal shifts later rows onto pages that were already read.
+    const hasShifted = read.nextPage > 1 && page.totalCount !== read.totalCount;
+    return {...page, hasShifted};
+  } catch (error) {
+    if (isProviderError(error, 'notFound') && read.nextPage > 1) {
+      const totalCount = read.totalCount ?? 0;
+      return {rows: [], pageCount: 0, totalCount, hasShifted: true};
+    }
+    throw error;
+  }
+}
+
+/**
+ * A removal and an addition between two pages shift a row past the read without
+ * changing the total, so a second pass confirms that a want is gone.
+ */
+async function needsConfirmationPass(queries: Queries, read: ListRead) {
+  return (
+    read.list === 'wantlist' &&
+    read.nextPage > 1 &&
+    read.passCount === 1 &&
+    (await hasUnlistedWants(queries, read))
+  );
+}
+
 /** Stores the next page and advances the cursor, in one transaction. */
 export async function readNextPage(
   {database, discogs}: DiscogsContext,
   user: DiscogsUser,
   read: ListRead,
 ): Promise<void> {
-  const nextPass = {nextPage: 1, passCount: read.passCount + 1};
-  const page = await discogs
-    .getListPage(user, read.list, read.nextPage)
-    .catch(error => {
-      // The list has shrunk to fewer pages.
-      if (isProviderError(error, 'notFound') && read.nextPage > 1) {
-        return null;
-      }
-      throw error;
-    });
-  if (page === null) {
-    await updateListRead(database, read, nextPass);
-    return;
-  }
-
-  const {rows, pageCount, totalCount} = page;
+  const {rows, pageCount, totalCount, hasShifted} = await fetchNextPage(
+    discogs,
+    user,
+    read,
+  );
   const records = rows.flatMap(({record}) => record ?? []);
   await listedArtCache.write(
     database,
@@ -95,13 +117,20 @@ export async function readNextPage(
       readCount += rowCount ?? 0;
     }
 
-    // A removal shifts later rows onto pages that were already read.
-    const hasShifted = read.nextPage > 1 && totalCount !== read.totalCount;
     const isLastPage = read.nextPage >= pageCount;
-    const mayLackRows = hasShifted || (isLastPage && readCount < totalCount);
+    const mayLackRows =
+      hasShifted ||
+      (isLastPage &&
+        (readCount < totalCount ||
+          (await needsConfirmationPass(transaction, read))));
 
     if (mayLackRows && read.passCount < MAX_PASS_COUNT) {
-      await updateListRead(transaction, read, {readCount, ...nextPass});
+      const passCount = read.passCount + 1;
+      await updateListRead(transaction, read, {
+        readCount,
+        passCount,
+        nextPage: 1,
+      });
     } else if (!isLastPage) {
       const nextPage = read.nextPage + 1;
       await updateListRead(transaction, read, {readCount, nextPage});

@@ -11,9 +11,14 @@ const database = setUpTestDatabase();
 
 describe('signing in', () => {
   it('also connects Discogs', async () => {
-    const {app, send, authorize} = await startDiscogsApp(database);
+    const {app, sendRequest, authorizeAttempt} =
+      await startDiscogsApp(database);
 
-    const reply = await send('POST', '/auth/discogs', (await authorize()).body);
+    const reply = await sendRequest(
+      'POST',
+      '/auth/discogs',
+      (await authorizeAttempt()).body,
+    );
 
     const {token, account} = reply.json();
     const status = await app.inject({
@@ -25,23 +30,28 @@ describe('signing in', () => {
   });
 
   it('reaches the same account after the username changes', async () => {
-    const {send, authorize, remote} = await startDiscogsApp(database);
-    const first = await send('POST', '/auth/discogs', (await authorize()).body);
-    remote.username = 'renamed';
-
-    const second = await send(
+    const {sendRequest, authorizeAttempt, remote} =
+      await startDiscogsApp(database);
+    const first = await sendRequest(
       'POST',
       '/auth/discogs',
-      (await authorize()).body,
+      (await authorizeAttempt()).body,
+    );
+    remote.username = 'renamed';
+
+    const second = await sendRequest(
+      'POST',
+      '/auth/discogs',
+      (await authorizeAttempt()).body,
     );
 
     expect(second.json().account.userId).toBe(first.json().account.userId);
   });
 
   it('returns to the app with only the verifier in the URL', async () => {
-    const {authorize} = await startDiscogsApp(database);
+    const {authorizeAttempt} = await startDiscogsApp(database);
 
-    const {returnUrl, body} = await authorize();
+    const {returnUrl, body} = await authorizeAttempt();
 
     expect(returnUrl.href).toBe(
       `riffle://discogs?oauth_verifier=${body.verifier}`,
@@ -49,19 +59,19 @@ describe('signing in', () => {
   });
 
   it('returns to the app without a verifier when the user denies', async () => {
-    const {authorize} = await startDiscogsApp(database);
+    const {authorizeAttempt} = await startDiscogsApp(database);
 
-    const {returnUrl} = await authorize('deny=1');
+    const {returnUrl} = await authorizeAttempt('deny=1');
 
     expect(returnUrl.href).toBe('riffle://discogs');
   });
 
   it("refuses a verifier from another phone's attempt", async () => {
-    const {send, authorize} = await startDiscogsApp(database);
-    const {body: own} = await authorize();
-    const {body: other} = await authorize();
+    const {sendRequest, authorizeAttempt} = await startDiscogsApp(database);
+    const {body: own} = await authorizeAttempt();
+    const {body: other} = await authorizeAttempt();
 
-    const reply = await send('POST', '/auth/discogs', {
+    const reply = await sendRequest('POST', '/auth/discogs', {
       ...own,
       verifier: other.verifier,
     });
@@ -70,10 +80,10 @@ describe('signing in', () => {
   });
 
   it('refuses a verifier without the secret of its attempt', async () => {
-    const {send, authorize} = await startDiscogsApp(database);
-    const {body} = await authorize();
+    const {sendRequest, authorizeAttempt} = await startDiscogsApp(database);
+    const {body} = await authorizeAttempt();
 
-    const reply = await send('POST', '/auth/discogs', {
+    const reply = await sendRequest('POST', '/auth/discogs', {
       ...body,
       attemptSecret: 'other',
     });
@@ -82,25 +92,29 @@ describe('signing in', () => {
   });
 
   it('refuses an attempt that was already used', async () => {
-    const {send, authorize} = await startDiscogsApp(database);
-    const {body} = await authorize();
-    await send('POST', '/auth/discogs', body);
+    const {sendRequest, authorizeAttempt} = await startDiscogsApp(database);
+    const {body} = await authorizeAttempt();
+    await sendRequest('POST', '/auth/discogs', body);
 
-    expect((await send('POST', '/auth/discogs', body)).statusCode).toBe(400);
+    expect((await sendRequest('POST', '/auth/discogs', body)).statusCode).toBe(
+      400,
+    );
   });
 
   it('refuses an attempt after 15 minutes', async () => {
-    const {send, authorize} = await startDiscogsApp(database);
-    const {body} = await authorize();
+    const {sendRequest, authorizeAttempt} = await startDiscogsApp(database);
+    const {body} = await authorizeAttempt();
     vi.setSystemTime(Date.now() + 15 * 60_000);
 
-    expect((await send('POST', '/auth/discogs', body)).statusCode).toBe(400);
+    expect((await sendRequest('POST', '/auth/discogs', body)).statusCode).toBe(
+      400,
+    );
   });
 
   it("refuses a return URL that is not the app's", async () => {
-    const {send} = await startDiscogsApp(database);
+    const {sendRequest} = await startDiscogsApp(database);
 
-    const reply = await send('POST', '/auth/discogs/attempts', {
+    const reply = await sendRequest('POST', '/auth/discogs/attempts', {
       returnUrl: 'other://discogs',
     });
 
@@ -108,9 +122,12 @@ describe('signing in', () => {
   });
 
   it('explains a callback that has no attempt', async () => {
-    const {send} = await startDiscogsApp(database);
+    const {sendRequest} = await startDiscogsApp(database);
 
-    const reply = await send('GET', '/auth/discogs/callback?oauth_token=old');
+    const reply = await sendRequest(
+      'GET',
+      '/auth/discogs/callback?oauth_token=old',
+    );
 
     expect(reply.body).toContain('This link has expired');
   });
@@ -121,10 +138,10 @@ describe('signing in', () => {
   ])(
     'maps Discogs status %i to %i',
     async (status, expectedStatus, expectedCode) => {
-      const {send, discogsTraffic} = await startDiscogsApp(database);
+      const {sendRequest, discogsTraffic} = await startDiscogsApp(database);
       discogsTraffic.failOnce({pattern: /request_token/, status});
 
-      const reply = await send('POST', '/auth/discogs/attempts', {
+      const reply = await sendRequest('POST', '/auth/discogs/attempts', {
         returnUrl: 'riffle://discogs',
       });
 
@@ -161,7 +178,7 @@ describe('the connection', () => {
     const context = await startConnectedApp(database, {wantlist: [1]});
     await context.syncWantlist();
 
-    await context.send('DELETE', '/discogs');
+    await context.sendRequest('DELETE', '/discogs');
 
     expect(await context.getConnection()).toBeNull();
     expect(await database.select().from(discogsWants)).toEqual([]);
@@ -185,7 +202,7 @@ describe('the connection', () => {
     await context.pushWant(1);
     await context.syncWantlist();
 
-    await context.connect();
+    await context.connectDiscogs();
     await context.jobQueue.runDueJobs();
 
     expect(getReleaseIds(context.remote.wantlist)).toEqual([1]);
@@ -195,7 +212,7 @@ describe('the connection', () => {
     const context = await startConnectedApp(database, {wantlist: [1]});
     await context.syncWantlist();
 
-    await context.connect('username=other');
+    await context.connectDiscogs('username=other');
     await context.syncWantlist();
 
     expect(await context.getWantIds()).toEqual([1]);

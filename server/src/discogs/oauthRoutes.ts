@@ -9,8 +9,10 @@ import {
   signIn,
   SignInSchema,
 } from '../auth/sessions';
+import {MINUTE_MS} from '../durations';
 import {HttpError} from '../errors';
 import {isProviderError} from '../providers/providerError';
+import {getClientKey} from '../rate-limit/rateLimit';
 import {saveConnection, type DiscogsContext} from './connections';
 import {discogsAttempts} from './schema';
 import {getStatus, StatusReply} from './status';
@@ -23,7 +25,7 @@ export interface OAuthOptions {
 
 const CALLBACK_PATH = '/auth/discogs/callback';
 // Discogs refuses a verifier after 15 minutes.
-const ATTEMPT_LIFETIME_MS = 15 * 60_000;
+const ATTEMPT_LIFETIME_MS = 15 * MINUTE_MS;
 const RATE_LIMIT = {max: 10};
 
 const ShortText = Type.String({minLength: 1, maxLength: 200});
@@ -88,7 +90,8 @@ export const oauthRoutes: FastifyPluginAsyncTypebox<
         },
       },
     },
-    async ({body: {returnUrl}}) => {
+    async request => {
+      const {returnUrl} = request.body;
       if (!isReturnUrlAllowed(returnUrl)) {
         throw new HttpError(
           400,
@@ -98,6 +101,7 @@ export const oauthRoutes: FastifyPluginAsyncTypebox<
       }
       const {tokens, authorizeUrl} = await discogs.createRequestToken(
         publicUrl + CALLBACK_PATH,
+        getClientKey(request),
       );
       const attemptSecret = randomBytes(32).toString('base64url');
       await database.insert(discogsAttempts).values({

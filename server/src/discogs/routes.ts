@@ -1,9 +1,10 @@
 import type {FastifyPluginAsyncTypebox} from '@fastify/type-provider-typebox';
 import {lt} from 'drizzle-orm';
 import type {Queries} from '../database/database';
+import {HOUR_MS, MINUTE_MS} from '../durations';
 import type {JobQueue} from '../jobs/jobQueue';
 import {addPeriodicTask} from '../periodicTask';
-import {toHttpError} from '../providers/providerError';
+import {translateProviderError} from '../providers/providerError';
 import {connectionRoutes} from './connectionRoutes';
 import {READ_LAG_MS} from './connections';
 import type {DiscogsClient} from './discogsClient';
@@ -21,9 +22,9 @@ export interface DiscogsOptions extends OAuthOptions {
   jobQueue: JobQueue;
 }
 
-const CLEANUP_INTERVAL_MS = 10 * 60_000;
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 /** How long a finished import waits for the phone that started it. */
-const IMPORT_LIFETIME_MS = 6 * 60 * 60_000;
+const IMPORT_LIFETIME_MS = 6 * HOUR_MS;
 
 async function deleteExpiredRows(queries: Queries): Promise<void> {
   const now = Date.now();
@@ -46,7 +47,7 @@ export const discogsRoutes: FastifyPluginAsyncTypebox<DiscogsOptions> = async (
   const context = {database, secrets, discogs, jobQueue};
 
   app.setErrorHandler(error => {
-    throw toHttpError(error);
+    throw translateProviderError(error);
   });
   app.addHook('onListen', () =>
     jobQueue.start(accountId => runStep(context, accountId), app.log),

@@ -1,4 +1,5 @@
 import {and, eq, lte} from 'drizzle-orm';
+import {HOUR_MS} from '../durations';
 import {isProviderError, type ProviderError} from '../providers/providerError';
 import {
   findConnection,
@@ -15,7 +16,7 @@ import {getWantlistQueue, sendWantChanges} from './wantlistQueue';
 const LEASE_MS = 90_000;
 const LEASE_RETRY_DELAY_MS = 1_000;
 const FIRST_BACKOFF_MS = 5_000;
-const MAX_BACKOFF_MS = 60 * 60_000;
+const MAX_BACKOFF_MS = HOUR_MS;
 
 async function acquireLease({database}: DiscogsContext, accountId: string) {
   const now = Date.now();
@@ -38,13 +39,12 @@ async function findWork(context: DiscogsContext, connection: Connection) {
     return null;
   }
   const {accountId} = connection;
-  const user = getDiscogsUser(context.secrets, connection);
   // Adding a want that Discogs already has may overwrite its notes, so no
   // change is sent before the first read.
   if (connection.wantlistReadAt !== null) {
     const {changes} = await getWantlistQueue(context.database, accountId);
     if (changes.length > 0) {
-      return () => sendWantChanges(context, accountId, user, changes);
+      return () => sendWantChanges(context, connection, changes);
     }
   }
   const {wantlist, collection} = await getListReads(
@@ -54,6 +54,7 @@ async function findWork(context: DiscogsContext, connection: Connection) {
   const read = [wantlist, collection].find(
     candidate => candidate?.finishedAt === null,
   );
+  const user = getDiscogsUser(context.secrets, connection);
   return read ? () => readNextPage(context, user, read) : null;
 }
 

@@ -92,6 +92,8 @@ export const discogsWants = pgTable(
     }).notNull(),
     /** The time of our last write to Discogs; 0 if there was none. */
     writtenAt: createTimeColumn().notNull().default(0),
+    /** The record that had this release when the want was added or first seen. */
+    recordId: uuid(),
     /** The record that was created for a want first seen on Discogs. */
     importedRecordId: uuid(),
   },
@@ -113,3 +115,4 @@ export const discogsCollectionAdds = pgTable(
 export type Connection = typeof discogsConnections.$inferSelect;
 export type ListRead = typeof discogsListReads.$inferSelect;
 export type Want = typeof discogsWants.$inferSelect;
+export type NewWant = typeof discogsWants.$inferInsert;

@@ -1,6 +1,6 @@
 import {Type, type Static} from 'typebox';
+import {createNullable, NullableInteger} from '../commonSchemas';
 import type {Queries} from '../database/database';
-import {createNullable, NullableInteger} from '../media/apiSchemas';
 import {findConnection} from './connections';
 import {getListReads} from './listReads';
 import {getWantlistQueue} from './wantlistQueue';

@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {eq, sql} from 'drizzle-orm';
 import type {Queries} from '../database/database';
-import {getRecordChanges} from '../sync/changes';
+import {applyChanges, getRecordChanges} from '../sync/changes';
 import type {RecordChange, RecordFields} from '../sync/changeSchema';
 import type {ListedRecord} from './discogsReplies';
+import {discogsConnections} from './schema';
 
 export type WantedRecord = RecordChange & {fields: RecordFields};
 
@@ -13,6 +15,32 @@ export async function getWantedRecords(
   const changes = await getRecordChanges(queries, accountId, 'wanted');
   return changes.filter(
     (change): change is WantedRecord => change.fields !== null,
+  );
+}
+
+/** Stores `changes`, and raises the revision that tells phones to pull them. */
+export async function applyRecordChanges(
+  transaction: Queries,
+  accountId: string,
+  changes: RecordChange[],
+): Promise<void> {
+  if (changes.length > 0) {
+    await applyChanges(transaction, accountId, changes);
+    await transaction
+      .update(discogsConnections)
+      .set({wantlistRevision: sql`${discogsConnections.wantlistRevision} + 1`})
+      .where(eq(discogsConnections.accountId, accountId));
+  }
+}
+
+/** Leaves out the records that have no release id. */
+export function getRecordIdsByRelease(
+  records: WantedRecord[],
+): Map<number, string> {
+  return new Map(
+    records.flatMap(({id, fields: {releaseId}}) =>
+      releaseId === null ? [] : [[releaseId, id] as const],
+    ),
   );
 }
 

@@ -194,3 +194,43 @@ it("keeps only the phone's record when it pushes the same want later", async () 
 
   expect(await context.getWants()).toMatchObject([{id}]);
 });
+
+it('keeps a record that a removal and an addition shift off its page mid-read', async () => {
+  const wantlist = Array.from({length: 150}, (_, index) => index + 1);
+  const context = await startConnectedApp(database, {wantlist});
+  await context.syncWantlist();
+  context.discogsTraffic.failOnce({pattern: /wants.*&page=2/, status: 429});
+  await context.syncWantlist();
+  removeRows(context.remote.wantlist, 1);
+  addRow(context.remote.wantlist, 151);
+
+  await context.jobQueue.runDueJobs(60_000);
+
+  expect(await context.getWantIds()).toContain(101);
+});
+
+it('deletes the record of a want removed from a list of two pages', async () => {
+  const wantlist = Array.from({length: 150}, (_, index) => index + 1);
+  const context = await startConnectedApp(database, {wantlist});
+  await context.syncWantlist();
+  removeRows(context.remote.wantlist, 101);
+
+  await context.syncWantlist();
+
+  expect(await context.getWantIds()).not.toContain(101);
+});
+
+it('keeps a record whose add went to the previously connected Discogs user', async () => {
+  const context = await startConnectedApp(database);
+  await context.syncWantlist();
+  await context.pushWant(1);
+  vi.spyOn(context.clients.discogs, 'addWant').mockImplementationOnce(() =>
+    context.connectDiscogs('username=other'),
+  );
+  await context.syncWantlist({isManual: false});
+  await context.jobQueue.runDueJobs(THREE_MINUTES_MS);
+
+  await context.syncWantlist();
+
+  expect(await context.getWantIds()).toEqual([1]);
+});

@@ -1,46 +1,23 @@
 import {getNameKey} from '@riffle/recognition/text/normalize';
-import {and, eq, sql} from 'drizzle-orm';
-import {
-  runInTransaction,
-  type Database,
-  type Queries,
-} from '../database/database';
-import {applyChanges, lockSyncState} from '../sync/changes';
-import type {RecordChange} from '../sync/changeSchema';
+import {eq} from 'drizzle-orm';
+import type {Queries} from '../database/database';
+import {lockSyncState} from '../sync/changes';
 import {partitionChanges} from '../sync/partitionChanges';
 import {READ_LAG_MS, updateConnection} from './connections';
 import type {ListedRecord} from './discogsReplies';
+import {discogsListRows, type ListRead, type Want} from './schema';
 import {
-  discogsConnections,
-  discogsListRows,
-  discogsWants,
-  type ListRead,
-  type Want,
-} from './schema';
-import {
+  applyRecordChanges,
   createAddition,
   createDeletion,
   createLink,
+  getRecordIdsByRelease,
   getWantedRecords,
   type WantedRecord,
 } from './wantedRecords';
-import {getWants, saveWants} from './wantlistQueue';
+import {deleteWants, getWants, saveWants} from './wants';
 
-async function applyRecordChanges(
-  transaction: Queries,
-  accountId: string,
-  changes: RecordChange[],
-): Promise<void> {
-  if (changes.length > 0) {
-    await applyChanges(transaction, accountId, changes);
-    await transaction
-      .update(discogsConnections)
-      .set({wantlistRevision: sql`${discogsConnections.wantlistRevision} + 1`})
-      .where(eq(discogsConnections.accountId, accountId));
-  }
-}
-
-/** Returns a function that hands out each record once, for the same album. */
+/** Returns a function that finds a record of the same album, each at most once. */
 function createAlbumMatcher(records: WantedRecord[]) {
   const nameKeys = new Map(
     records.map(record => [
@@ -79,11 +56,38 @@ function planAdditions(
       accountId,
       releaseId: listed.releaseId,
       state: 'present' as const,
+      recordId: change.id,
       importedRecordId: record ? null : change.id,
     };
     // A want without a record would be queued for removal from Discogs.
     return partitionChanges([change]).rejected.length > 0 ? [] : {change, want};
   });
+}
+
+/** False when `read` may predate the server's own write of `want`. */
+function isSettled(want: Want, read: ListRead): boolean {
+  return (
+    want.state !== 'uncertain' && want.writtenAt < read.startedAt - READ_LAG_MS
+  );
+}
+
+/** Whether the rows of `read` lack a want that Discogs was known to hold. */
+export async function hasUnlistedWants(
+  queries: Queries,
+  read: ListRead,
+): Promise<boolean> {
+  const wants = await getWants(queries, read.accountId);
+  const rows = await queries
+    .select({rowId: discogsListRows.rowId})
+    .from(discogsListRows)
+    .where(eq(discogsListRows.readId, read.id));
+  const remoteIds = new Set(rows.map(row => row.rowId));
+  return [...wants.values()].some(
+    want =>
+      want.state === 'present' &&
+      isSettled(want, read) &&
+      !remoteIds.has(want.releaseId),
+  );
 }
 
 /**
@@ -104,20 +108,18 @@ export async function mergeWantlist(
   const wants = await getWants(transaction, accountId);
   const records = await getWantedRecords(transaction, accountId);
   const remoteIds = new Set<number | null>(rows.map(row => row.rowId));
-  const localIds = new Set(records.map(({fields}) => fields.releaseId));
-
-  /** False when the read may predate our own write. */
-  const isSettled = (want: Want) =>
-    want.state !== 'uncertain' && want.writtenAt < read.startedAt - READ_LAG_MS;
+  const recordIdsByRelease = getRecordIdsByRelease(records);
 
   const unknownRows = rows.filter(({rowId}) => {
     const want = wants.get(rowId);
-    return want === undefined || (want.state !== 'present' && isSettled(want));
+    return (
+      want === undefined || (want.state !== 'present' && isSettled(want, read))
+    );
   });
   const additions = planAdditions(
     accountId,
     unknownRows.flatMap(row =>
-      localIds.has(row.rowId) ? [] : (row.record ?? []),
+      recordIdsByRelease.has(row.rowId) ? [] : (row.record ?? []),
     ),
     records.filter(
       ({fields: {isPressingConfirmed, releaseId}}) =>
@@ -129,10 +131,11 @@ export async function mergeWantlist(
   await saveWants(transaction, [
     ...additions.map(({want}) => want),
     ...unknownRows
-      .filter(row => localIds.has(row.rowId))
+      .filter(row => recordIdsByRelease.has(row.rowId))
       .map(row => ({
         accountId,
         releaseId: row.rowId,
+        recordId: recordIdsByRelease.get(row.rowId),
         state: 'present' as const,
       })),
   ]);
@@ -141,17 +144,14 @@ export async function mergeWantlist(
     want =>
       isExhaustive &&
       want.state !== 'refused' &&
-      isSettled(want) &&
+      isSettled(want, read) &&
       !remoteIds.has(want.releaseId),
   );
-  await transaction
-    .delete(discogsWants)
-    .where(
-      and(
-        eq(discogsWants.accountId, accountId),
-        sql`${discogsWants.releaseId} = any(${sql.param(absentWants.map(want => want.releaseId))})`,
-      ),
-    );
+  await deleteWants(
+    transaction,
+    accountId,
+    absentWants.map(want => want.releaseId),
+  );
   const removedIds = new Set<number | null>(
     absentWants.flatMap(want =>
       want.state === 'present' ? want.releaseId : [],
@@ -165,37 +165,4 @@ export async function mergeWantlist(
       .map(createDeletion),
   ]);
   await updateConnection(transaction, accountId, {wantlistReadAt: Date.now()});
-}
-
-/**
- * Deletes each untouched record made from a Discogs want when a phone has
- * since pushed its own record of the same release.
- */
-export async function deleteDuplicateWants(
-  database: Database,
-  accountId: string,
-): Promise<void> {
-  await runInTransaction(database, async transaction => {
-    await lockSyncState(transaction, accountId);
-    const wants = await getWants(transaction, accountId);
-    const records = await getWantedRecords(transaction, accountId);
-    const isUntouchedImport = ({id, fields}: WantedRecord) =>
-      fields.releaseId !== null &&
-      wants.get(fields.releaseId)?.importedRecordId === id &&
-      !fields.manuallyCorrected &&
-      fields.notes === null;
-    const ownReleaseIds = new Set(
-      records
-        .filter(record => !isUntouchedImport(record))
-        .map(({fields}) => fields.releaseId),
-    );
-    await applyRecordChanges(
-      transaction,
-      accountId,
-      records
-        .filter(isUntouchedImport)
-        .filter(({fields}) => ownReleaseIds.has(fields.releaseId))
-        .map(createDeletion),
-    );
-  });
 }

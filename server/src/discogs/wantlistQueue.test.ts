@@ -152,13 +152,101 @@ it('retries a refused release on a manual sync', async () => {
 });
 
 it('sends a change before the next page of an import', async () => {
-  const {send, pushWant, jobQueue, getRemoteIds} = await startSyncedApp({
+  const {sendRequest, pushWant, jobQueue, getRemoteIds} = await startSyncedApp({
     collection: [2],
   });
-  await send('POST', '/discogs/imports');
+  await sendRequest('POST', '/discogs/imports');
   await pushWant(1);
 
   await jobQueue.runNextJob();
 
   expect(getRemoteIds()).toEqual([1]);
+});
+
+describe('when a wanted record loses its release id', () => {
+  const UNMATCHED_FIELDS = {releaseId: null, isPressingConfirmed: false};
+
+  it('keeps an imported want on Discogs', async () => {
+    const context = await startSyncedApp({wantlist: [1]});
+    const [record] = await context.getWants();
+    await context.pushEdit(record, {...record.fields, ...UNMATCHED_FIELDS});
+
+    await context.syncWantlist();
+
+    expect(context.getRemoteIds()).toEqual([1]);
+  });
+
+  it('keeps a want that the app added on Discogs', async () => {
+    const context = await startSyncedApp();
+    const record = await context.pushWant(1);
+    await context.syncWantlist();
+    await context.pushEdit(record, {...record.fields, ...UNMATCHED_FIELDS});
+
+    await context.syncWantlist();
+
+    expect(context.getRemoteIds()).toEqual([1]);
+  });
+
+  it('removes the want once that record is deleted', async () => {
+    const context = await startSyncedApp({wantlist: [1]});
+    const [record] = await context.getWants();
+    const edited = await context.pushEdit(record, {
+      ...record.fields,
+      ...UNMATCHED_FIELDS,
+    });
+    await context.syncWantlist();
+    await context.pushEdit(edited, null);
+
+    await context.syncWantlist();
+
+    expect(context.getRemoteIds()).toEqual([]);
+  });
+});
+
+it("keeps a want on Discogs when an offline edit overwrites its record's link", async () => {
+  const context = await startConnectedApp(database, {wantlist: [1]});
+  const record = await context.pushWant(1, {releaseId: 2});
+  await context.syncWantlist();
+  await context.pushEdit(
+    {...record, updatedAt: record.updatedAt + 1_000},
+    {...record.fields, notes: 'Gatefold'},
+  );
+
+  await context.syncWantlist();
+
+  expect(getReleaseIds(context.remote.wantlist)).toContain(1);
+});
+
+it('replaces an imported want when the user confirms another pressing', async () => {
+  const context = await startSyncedApp({wantlist: [1]});
+  const [record] = await context.getWants();
+  await context.pushEdit(record, {...record.fields, releaseId: 2});
+
+  await context.syncWantlist();
+
+  expect(context.getRemoteIds()).toEqual([2]);
+});
+
+it('replaces a want that the app added when the user corrects its album', async () => {
+  const context = await startSyncedApp();
+  const record = await context.pushWant(1);
+  await context.syncWantlist();
+  await context.pushEdit(record, {...record.fields, releaseId: 2});
+
+  await context.syncWantlist();
+
+  expect(context.getRemoteIds()).toEqual([2]);
+});
+
+it('does not add a want again when its throttled removal is undone', async () => {
+  const context = await startSyncedApp({wantlist: [1]});
+  const [record] = await context.getWants();
+  context.discogsTraffic.failOnce({pattern: /^DELETE/, status: 429});
+  const deletion = await context.pushEdit(record, null);
+  await context.syncWantlist({isManual: false});
+  await context.pushEdit(deletion, record.fields);
+
+  await context.jobQueue.runDueJobs(60_000);
+
+  expect(context.discogsTraffic.getRequests(/^PUT/)).toEqual([]);
 });

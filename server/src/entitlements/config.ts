@@ -1,7 +1,7 @@
 import {AppStoreServerAPIClient} from '@apple/app-store-server-library';
 import {androidpublisher, auth} from '@googleapis/androidpublisher';
-import {envSchema} from 'env-schema';
-import {Type, type Static} from 'typebox';
+import {Type} from 'typebox';
+import {PemKey, readEnvironment, RequiredText} from '../environment';
 import {createAppStoreVerifier} from './appStore';
 import {createPlayStoreVerifier} from './playStore';
 import type {ReceiptVerifiers} from './routes';
@@ -9,27 +9,22 @@ import type {ReceiptVerifiers} from './routes';
 const PLAY_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const PLAY_TIMEOUT_MS = 10_000;
 
-const RequiredString = Type.String({minLength: 1});
-const PemKey = Type.String({pattern: 'BEGIN PRIVATE KEY'});
-
 const EntitlementsConfigSchema = Type.Object({
-  APPLE_BUNDLE_ID: RequiredString,
+  APPLE_BUNDLE_ID: RequiredText,
   APP_STORE_APP_ID: Type.Integer(),
-  APP_STORE_ISSUER_ID: RequiredString,
-  APP_STORE_KEY_ID: RequiredString,
+  APP_STORE_ISSUER_ID: RequiredText,
+  APP_STORE_KEY_ID: RequiredText,
   APP_STORE_PRIVATE_KEY: PemKey,
   /** Apple's root certificates, each as base64 DER, separated by commas. */
-  APP_STORE_ROOT_CERTIFICATES: RequiredString,
-  PLAY_PACKAGE_NAME: RequiredString,
-  PLAY_CLIENT_EMAIL: RequiredString,
+  APP_STORE_ROOT_CERTIFICATES: RequiredText,
+  PLAY_PACKAGE_NAME: RequiredText,
+  PLAY_CLIENT_EMAIL: RequiredText,
   PLAY_PRIVATE_KEY: PemKey,
 });
 
 /** Creates the real store clients from the environment. */
 export function loadReceiptVerifiers(): ReceiptVerifiers {
-  const config = envSchema<Static<typeof EntitlementsConfigSchema>>({
-    schema: {...EntitlementsConfigSchema},
-  });
+  const config = readEnvironment(EntitlementsConfigSchema);
   return {
     apple: createAppStoreVerifier({
       rootCertificates: config.APP_STORE_ROOT_CERTIFICATES.split(',').map(

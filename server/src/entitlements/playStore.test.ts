@@ -76,6 +76,21 @@ it.each([
   expect(acknowledgedPaths).toEqual([]);
 });
 
+it('returns the line item that expires last after a deferred plan change', async () => {
+  const expiredItem = {
+    productId: 'riffle.premium.yearly',
+    expiryTime: '2020-01-01T00:00:00Z',
+  };
+  const {verifyReceipt} = await createVerifier({
+    purchase: {lineItems: [expiredItem, LINE_ITEM]},
+  });
+
+  expect(await verifyReceipt(TOKEN)).toMatchObject({
+    plan: 'monthly',
+    expiresAt: Date.UTC(2099, 0),
+  });
+});
+
 it('acknowledges a new purchase', async () => {
   const {verifyReceipt, acknowledgedPaths} = await createVerifier();
 

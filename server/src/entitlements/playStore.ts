@@ -15,6 +15,8 @@ const PAID_STATES = new Set<unknown>([
 // The token becomes a path segment, where a leading dot would be resolved.
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]*$/;
 
+type LineItem = androidpublisher_v3.Schema$SubscriptionPurchaseLineItem;
+
 export interface PlayStoreOptions {
   packageName: string;
   client: androidpublisher_v3.Androidpublisher;
@@ -27,6 +29,18 @@ function getStatus(error: unknown): number | undefined {
 /** The library's own message can hold the URL, and with it the token. */
 function createApiError(method: string, error: unknown): Error {
   return new Error(`Play ${method} failed with status ${getStatus(error)}`);
+}
+
+/**
+ * A deferred plan change lists two items: the new one has no expiry until it
+ * starts, and the old one stays listed after it has expired.
+ */
+function findLatestItem(items: LineItem[]): LineItem | undefined {
+  const getExpiry = ({expiryTime}: LineItem) =>
+    expiryTime ? Date.parse(expiryTime) : 0;
+  return items
+    .toSorted((first, second) => getExpiry(second) - getExpiry(first))
+    .at(0);
 }
 
 export function createPlayStoreVerifier({
@@ -59,8 +73,7 @@ export function createPlayStoreVerifier({
     if (purchase === null || !PAID_STATES.has(purchase.subscriptionState)) {
       return null;
     }
-    // A deferred plan change adds an item that has no expiry yet.
-    const item = purchase.lineItems?.find(lineItem => lineItem.expiryTime);
+    const item = findLatestItem(purchase.lineItems ?? []);
     const plan = getPlan(item?.productId);
     if (!item?.productId || !item.expiryTime || plan === undefined) {
       throw new InvalidReceiptError(

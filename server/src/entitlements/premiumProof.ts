@@ -1,13 +1,14 @@
 import type {FastifyRequest} from 'fastify';
 import {jwtVerify, SignJWT} from 'jose';
 import {Type} from 'typebox';
+import {HOUR_MS} from '../durations';
 import {HttpError} from '../errors';
 
 const PROOF_HEADER = 'x-premium-proof';
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'premium';
 /** A proof needs no account, so this bounds the use of one that is shared. */
-const SUBSCRIBER_LIMIT = {max: 300, timeWindowMs: 60 * 60_000};
+const SUBSCRIBER_LIMIT = {max: 300, timeWindowMs: HOUR_MS};
 
 export const PremiumHeaders = Type.Object({
   [PROOF_HEADER]: Type.String({

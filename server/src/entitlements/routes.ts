@@ -2,6 +2,8 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import type {FastifyPluginAsyncTypebox} from '@fastify/type-provider-typebox';
 import {eq, lt, sql} from 'drizzle-orm';
 import {Type} from 'typebox';
+import {createNullable, NullableInteger} from '../commonSchemas';
+import {DAY_MS} from '../durations';
 import {HttpError} from '../errors';
 import {addPeriodicTask} from '../periodicTask';
 import type {PremiumProofs} from './premiumProof';
@@ -12,7 +14,6 @@ import {
   type Subscription,
 } from './subscription';
 
-const DAY_MS = 24 * 60 * 60_000;
 /** Also the longest that a proof outlives a refund. */
 const PROOF_LIFETIME_MS = DAY_MS;
 const STORE_TIMEOUT_MS = 15_000;
@@ -33,8 +34,8 @@ const VerificationRequest = Type.Object(
 
 const Verification = Type.Object({
   premium: Type.Boolean(),
-  plan: Type.Union([Type.Enum(['monthly', 'yearly']), Type.Null()]),
-  expiresAt: Type.Union([Type.Integer(), Type.Null()]),
+  plan: createNullable(Type.Enum(['monthly', 'yearly'])),
+  expiresAt: NullableInteger,
   inTrial: Type.Boolean(),
   proof: Type.Union([Type.String(), Type.Null()], {
     description: 'Valid for 24 hours, or until `expiresAt` if that is sooner.',

@@ -1,17 +1,7 @@
 import {Type, type TSchema} from 'typebox';
+import {createNullable, DiscogsId, NullableText} from '../commonSchemas';
 
 const MAX_BATCH_SIZE = 50;
-
-export function createNullable<Schema extends TSchema>(schema: Schema) {
-  return Type.Union([schema, Type.Null()]);
-}
-
-export const NullableText = createNullable(Type.String());
-export const NullableInteger = createNullable(Type.Integer());
-
-const ReleaseId = Type.Integer({minimum: 1, maximum: 2 ** 31 - 1});
-
-export const ReleaseParameters = Type.Object({releaseId: ReleaseId});
 
 const trackProperties = {
   position: NullableText,
@@ -41,7 +31,7 @@ export const MediaReply = Type.Object({
   ),
 });
 
-export const releaseIdsProperty = Type.Array(ReleaseId, {
+export const ReleaseIdBatch = Type.Array(DiscogsId, {
   minItems: 1,
   maxItems: MAX_BATCH_SIZE,
 });

@@ -1,4 +1,5 @@
 import {getNameKey} from '@riffle/recognition/text/normalize';
+import type {Requester} from '../providers/rateLimiter';
 import type {ItunesClient, ItunesSong} from './itunesClient';
 
 export interface Preview {
@@ -30,10 +31,11 @@ function getEditionlessKey(artist: string, title: string): string {
 export async function findPreview(
   itunes: ItunesClient,
   name: ReleaseName,
+  requester: Requester,
 ): Promise<Preview | null> {
   const nameKey = getEditionlessKey(name.artist, name.title);
   const term = `${name.artist.replace(VARIOUS_PATTERN, '')} ${name.title}`;
-  const songs = (await itunes.searchSongs(term.trim())).filter(
+  const songs = (await itunes.searchSongs(term.trim(), requester)).filter(
     song => song.previewUrl && song.collectionViewUrl,
   );
 

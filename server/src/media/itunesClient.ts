@@ -1,8 +1,7 @@
 import {Type, type Static} from 'typebox';
+import {OptionalText} from '../commonSchemas';
 import {parseReply, requestProvider} from '../providers/providerRequest';
-import type {RateLimiter} from '../providers/rateLimiter';
-
-const OptionalText = Type.Optional(Type.String());
+import type {RateLimiter, Requester} from '../providers/rateLimiter';
 
 const SearchResult = Type.Object({
   kind: OptionalText,
@@ -21,7 +20,7 @@ export type ItunesSong = Static<typeof SearchResult>;
 
 export interface ItunesClient {
   /** Resolves to the songs for `term`, most relevant first. */
-  searchSongs(term: string): Promise<ItunesSong[]>;
+  searchSongs(term: string, requester: Requester): Promise<ItunesSong[]>;
 }
 
 export function createItunesClient(options: {
@@ -35,7 +34,7 @@ export function createItunesClient(options: {
   };
   return {
     // A song carries its album's name and link, so one request is enough.
-    async searchSongs(term) {
+    async searchSongs(term, requester) {
       const query = new URLSearchParams({
         term,
         country: 'US',
@@ -45,7 +44,7 @@ export function createItunesClient(options: {
       });
       const body = await requestProvider(
         provider,
-        'high',
+        requester,
         `${options.apiUrl}/search?${query}`,
       );
       return parseReply(SearchReply, body).results.filter(

@@ -1,17 +1,20 @@
 import {and, gt, inArray, lt, sql} from 'drizzle-orm';
 import type {Queries} from '../database/database';
 import type {DiscogsRelease} from '../discogs/discogsReplies';
+import {DAY_MS, HOUR_MS} from '../durations';
 import type {Preview} from './findPreview';
 import {mediaCache} from './schema';
 
-const HOUR_MS = 60 * 60_000;
 // Discogs allows six hours, and the app may hold a reply for one more.
 const DISCOGS_LIFETIME_MS = 5 * HOUR_MS;
 
 /** A null value records that the provider has nothing for the id. */
 export interface Cache<Value> {
   /** The result has no entry for an id that is missing or expired. */
-  read(queries: Queries, ids: string[]): Promise<Map<string, Value | null>>;
+  read(
+    queries: Queries,
+    ids: readonly string[],
+  ): Promise<Map<string, Value | null>>;
   write(queries: Queries, values: Map<string, Value | null>): Promise<void>;
 }
 
@@ -62,7 +65,7 @@ export const releaseCache = createCache<DiscogsRelease>(
 );
 /** The art URLs that came with collection and wantlist pages. */
 export const listedArtCache = createCache<string>('art:', DISCOGS_LIFETIME_MS);
-export const previewCache = createCache<Preview>('preview:', 24 * HOUR_MS);
+export const previewCache = createCache<Preview>('preview:', DAY_MS);
 
 export async function deleteExpiredMedia(queries: Queries): Promise<void> {
   await queries.delete(mediaCache).where(lt(mediaCache.expiresAt, new Date()));

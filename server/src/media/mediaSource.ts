@@ -1,8 +1,10 @@
+import {isDeepStrictEqual} from 'node:util';
 import {getNameKey} from '@riffle/recognition/text/normalize';
+import DataLoader from 'dataloader';
 import type {Queries} from '../database/database';
 import type {DiscogsClient} from '../discogs/discogsClient';
 import {isProviderError} from '../providers/providerError';
-import type {Priority} from '../providers/rateLimiter';
+import type {Requester} from '../providers/rateLimiter';
 import {findPreview, type ReleaseName} from './findPreview';
 import type {ItunesClient} from './itunesClient';
 import {previewCache, releaseCache, type Cache} from './mediaCache';
@@ -12,16 +14,24 @@ const MAX_KEY_LENGTH = 500;
 
 /**
  * Returns a function that reads through `cache`. Concurrent calls for one id
- * share one load.
+ * share one load, and those for several ids share one cache query.
  */
 function createCachedLoader<Value>(queries: Queries, cache: Cache<Value>) {
   const loads = new Map<
     string,
-    {priority: Priority; result: Promise<Value | null>}
+    {requester: Requester; result: Promise<Value | null>}
   >();
 
+  const cacheReader = new DataLoader(
+    async (ids: readonly string[]) => {
+      const values = await cache.read(queries, ids);
+      return ids.map(id => values.get(id));
+    },
+    {cache: false},
+  );
+
   async function readThrough(id: string, load: () => Promise<Value | null>) {
-    const cachedValue = (await cache.read(queries, [id])).get(id);
+    const cachedValue = await cacheReader.load(id);
     if (cachedValue !== undefined) {
       return cachedValue;
     }
@@ -32,13 +42,13 @@ function createCachedLoader<Value>(queries: Queries, cache: Cache<Value>) {
 
   return async function getValue(
     id: string,
-    priority: Priority,
+    requester: Requester,
     load: () => Promise<Value | null>,
   ): Promise<Value | null> {
     const runningLoad = loads.get(id);
     if (runningLoad === undefined) {
       const result = readThrough(id, load).finally(() => loads.delete(id));
-      loads.set(id, {priority, result});
+      loads.set(id, {requester, result});
       return result;
     }
     try {
@@ -47,9 +57,9 @@ function createCachedLoader<Value>(queries: Queries, cache: Cache<Value>) {
       // The limiter may admit this call although it refused the shared one.
       if (
         isProviderError(error, 'rateLimited') &&
-        runningLoad.priority !== priority
+        !isDeepStrictEqual(runningLoad.requester, requester)
       ) {
-        return getValue(id, priority, load);
+        return getValue(id, requester, load);
       }
       throw error;
     }
@@ -66,10 +76,10 @@ export function createMediaSource(
   const loadPreview = createCachedLoader(queries, previewCache);
 
   return {
-    getRelease: (releaseId: number, priority: Priority) =>
-      loadRelease(String(releaseId), priority, async () => {
+    getRelease: (releaseId: number, requester: Requester) =>
+      loadRelease(String(releaseId), requester, async () => {
         try {
-          return await discogs.getRelease(releaseId, priority);
+          return await discogs.getRelease(releaseId, requester);
         } catch (error) {
           if (isProviderError(error, 'notFound')) {
             return null;
@@ -79,11 +89,11 @@ export function createMediaSource(
       }),
 
     // Keyed by name, so that all pressings of an album share one search.
-    getPreview: (name: ReleaseName) =>
+    getPreview: (name: ReleaseName, requester: Requester) =>
       loadPreview(
         getNameKey(name.artist, name.title).slice(0, MAX_KEY_LENGTH),
-        'high',
-        () => findPreview(itunes, name),
+        requester,
+        () => findPreview(itunes, name, requester),
       ),
   };
 }

@@ -1,17 +1,19 @@
 import type {FastifyPluginAsyncTypebox} from '@fastify/type-provider-typebox';
 import type {CatalogRelease} from '@riffle/recognition/release';
+import type {FastifyRequest} from 'fastify';
 import {Type} from 'typebox';
-import type {DiscogsClient} from '../discogs/discogsClient';
-import {addPeriodicTask} from '../periodicTask';
-import {isProviderError, ProviderError} from '../providers/providerError';
 import {
-  createBatchReply,
-  MediaReply,
   NullableInteger,
   NullableText,
-  releaseIdsProperty,
   ReleaseParameters,
-} from './apiSchemas';
+} from '../commonSchemas';
+import type {DiscogsClient} from '../discogs/discogsClient';
+import {MINUTE_MS} from '../durations';
+import {addPeriodicTask} from '../periodicTask';
+import {isProviderError, ProviderError} from '../providers/providerError';
+import type {Priority, Requester} from '../providers/rateLimiter';
+import {getClientKey} from '../rate-limit/rateLimit';
+import {createBatchReply, MediaReply, ReleaseIdBatch} from './apiSchemas';
 import type {ItunesClient} from './itunesClient';
 import {deleteExpiredMedia, listedArtCache} from './mediaCache';
 import {createMediaSource} from './mediaSource';
@@ -22,7 +24,7 @@ export interface MediaOptions {
   catalog: {getReleases(releaseIds: number[]): Promise<CatalogRelease[]>};
 }
 
-const CLEANUP_INTERVAL_MS = 10 * 60_000;
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 const OUTAGE_RETRY_DELAY_MS = 30_000;
 
 function getProviderStatus(result: object | null) {
@@ -30,6 +32,10 @@ function getProviderStatus(result: object | null) {
     return 'unavailable' as const;
   }
   return result === null ? ('notFound' as const) : ('found' as const);
+}
+
+function getRequester(request: FastifyRequest, priority: Priority): Requester {
+  return {priority, clientKey: getClientKey(request)};
 }
 
 export const mediaRoutes: FastifyPluginAsyncTypebox<MediaOptions> = async (
@@ -82,13 +88,15 @@ export const mediaRoutes: FastifyPluginAsyncTypebox<MediaOptions> = async (
         response: {200: MediaReply},
       },
     },
-    async ({params: {releaseId}}) => {
+    async request => {
+      const {releaseId} = request.params;
+      const requester = getRequester(request, 'high');
       const catalogRelease = (await catalog.getReleases([releaseId])).at(0);
-      const releaseLoad = source.getRelease(releaseId, 'high');
+      const releaseLoad = source.getRelease(releaseId, requester);
       const loadPreview = async () => {
         // With the catalog's name, the preview does not depend on Discogs.
         const name = catalogRelease ?? (await releaseLoad);
-        return name && source.getPreview(name);
+        return name && source.getPreview(name, requester);
       };
       const [release, preview] = await Promise.all([
         releaseLoad.catch(captureProviderError),
@@ -111,7 +119,7 @@ export const mediaRoutes: FastifyPluginAsyncTypebox<MediaOptions> = async (
       schema: {
         summary: 'Returns the art URLs of releases, without calling iTunes',
         body: Type.Object({
-          releaseIds: releaseIdsProperty,
+          releaseIds: ReleaseIdBatch,
           isBackground: Type.Boolean(),
         }),
         response: {
@@ -121,7 +129,9 @@ export const mediaRoutes: FastifyPluginAsyncTypebox<MediaOptions> = async (
         },
       },
     },
-    async ({body: {releaseIds, isBackground}}) => {
+    async request => {
+      const {releaseIds, isBackground} = request.body;
+      const requester = getRequester(request, isBackground ? 'idle' : 'normal');
       const listedUrls = await listedArtCache.read(
         app.database,
         releaseIds.map(String),
@@ -131,8 +141,7 @@ export const mediaRoutes: FastifyPluginAsyncTypebox<MediaOptions> = async (
         if (listedUrl !== undefined) {
           return {releaseId, artUrl: listedUrl};
         }
-        const priority = isBackground ? 'idle' : 'normal';
-        const release = await source.getRelease(releaseId, priority);
+        const release = await source.getRelease(releaseId, requester);
         return {releaseId, artUrl: release?.artUrl ?? null};
       });
     },
@@ -143,7 +152,7 @@ export const mediaRoutes: FastifyPluginAsyncTypebox<MediaOptions> = async (
     {
       schema: {
         summary: 'Returns the master ids and barcodes of releases',
-        body: Type.Object({releaseIds: releaseIdsProperty}),
+        body: Type.Object({releaseIds: ReleaseIdBatch}),
         response: {
           200: createBatchReply(
             Type.Object({
@@ -155,12 +164,14 @@ export const mediaRoutes: FastifyPluginAsyncTypebox<MediaOptions> = async (
         },
       },
     },
-    async ({body: {releaseIds}}) => {
+    async request => {
+      const {releaseIds} = request.body;
+      const requester = getRequester(request, 'idle');
       const catalogReleases = await catalog.getReleases(releaseIds);
       return loadBatch(releaseIds, async releaseId => {
         const release =
           catalogReleases.find(known => known.releaseId === releaseId) ??
-          (await source.getRelease(releaseId, 'idle'));
+          (await source.getRelease(releaseId, requester));
         return {
           releaseId,
           masterId: release?.masterId ?? null,

@@ -1,8 +1,8 @@
-import {envSchema} from 'env-schema';
-import {Type, type Static} from 'typebox';
+import {Type} from 'typebox';
 import type {Database} from '../database/database';
 import {createDiscogsClient} from '../discogs/discogsClient';
 import type {DiscogsOptions} from '../discogs/routes';
+import {readEnvironment, RequiredText} from '../environment';
 import {createJobQueue} from '../jobs/jobQueue';
 import {createItunesClient, type ItunesClient} from '../media/itunesClient';
 import {createRateLimiter} from './rateLimiter';
@@ -12,8 +12,8 @@ export const APP_RETURN_URL = 'riffle://discogs';
 
 const ProviderConfigSchema = Type.Object({
   PUBLIC_URL: Type.String({pattern: '^https://[^/]+$'}),
-  DISCOGS_CONSUMER_KEY: Type.String({minLength: 1}),
-  DISCOGS_CONSUMER_SECRET: Type.String({minLength: 1}),
+  DISCOGS_CONSUMER_KEY: RequiredText,
+  DISCOGS_CONSUMER_SECRET: RequiredText,
   DISCOGS_REQUESTS_PER_MINUTE: Type.Integer({minimum: 1, default: 60}),
   ITUNES_REQUESTS_PER_MINUTE: Type.Integer({minimum: 1, default: 20}),
 });
@@ -22,9 +22,7 @@ export type ProviderOptions = DiscogsOptions & {itunes: ItunesClient};
 
 /** Creates the real Discogs and iTunes clients from the environment. */
 export function loadProviderOptions(database: Database): ProviderOptions {
-  const config = envSchema<Static<typeof ProviderConfigSchema>>({
-    schema: {...ProviderConfigSchema},
-  });
+  const config = readEnvironment(ProviderConfigSchema);
   return {
     publicUrl: config.PUBLIC_URL,
     isReturnUrlAllowed: returnUrl => returnUrl === APP_RETURN_URL,

@@ -28,7 +28,7 @@ export function isProviderError(
 }
 
 /** Returns the reply for a ProviderError, and any other error unchanged. */
-export function toHttpError(error: unknown): unknown {
+export function translateProviderError(error: unknown): unknown {
   if (isProviderError(error, 'rateLimited')) {
     return new HttpError(
       429,

@@ -1,7 +1,7 @@
 import type {Static, TSchema} from 'typebox';
 import Value from 'typebox/value';
 import {ProviderError} from './providerError';
-import type {Priority, RateLimiter} from './rateLimiter';
+import type {RateLimiter, Requester} from './rateLimiter';
 
 export interface Provider {
   name: string;
@@ -26,11 +26,11 @@ function getFailure(status: number) {
 /** Sends one request, never repeating it, and resolves to the body's text. */
 export async function requestProvider(
   {name, rateLimiter, throttleStatuses}: Provider,
-  priority: Priority,
+  requester: Requester,
   url: string,
   init: RequestInit = {},
 ): Promise<string> {
-  await rateLimiter.acquire(priority);
+  await rateLimiter.acquire(requester);
   let response: Response;
   let body: string;
   try {
@@ -58,12 +58,19 @@ export async function requestProvider(
   return body;
 }
 
+/** PostgreSQL stores neither U+0000 nor an unpaired surrogate. */
+function removeUnstorableCharacters(_key: string, value: unknown): unknown {
+  return typeof value === 'string'
+    ? value.replaceAll(/[\0\p{Surrogate}]/gu, '')
+    : value;
+}
+
 export function parseReply<Schema extends TSchema>(
   schema: Schema,
   body: string,
 ): Static<Schema> {
   try {
-    const reply: unknown = JSON.parse(body);
+    const reply: unknown = JSON.parse(body, removeUnstorableCharacters);
     Value.Assert(schema, reply);
     return reply;
   } catch (error) {

@@ -10,9 +10,15 @@ const createLimiter = (provider = 'discogs') =>
   createRateLimiter(database, provider, 10);
 
 /** Resolves to how many of `attemptCount` concurrent attempts get a slot. */
-async function countSlots(limiter, priority, attemptCount = 12) {
+async function countSlots(
+  limiter,
+  priority,
+  {attemptCount = 12, clientKey} = {},
+) {
   const results = await Promise.allSettled(
-    Array.from({length: attemptCount}, () => limiter.acquire(priority)),
+    Array.from({length: attemptCount}, () =>
+      limiter.acquire({priority, clientKey}),
+    ),
   );
   return results.filter(({status}) => status === 'fulfilled').length;
 }
@@ -24,6 +30,26 @@ it.each([
   ['idle', 4],
 ])('gives priority %s %i of 10 slots', async (priority, expectedCount) => {
   expect(await countSlots(createLimiter(), priority)).toBe(expectedCount);
+});
+
+it.each([
+  ['high', 5],
+  ['normal', 4],
+  ['idle', 2],
+])(
+  'gives one client at priority %s %i of 10 slots',
+  async (priority, expectedCount) => {
+    expect(
+      await countSlots(createLimiter(), priority, {clientKey: 'client'}),
+    ).toBe(expectedCount);
+  },
+);
+
+it('keeps a slot for an import while one client takes its whole share', async () => {
+  const limiter = createLimiter();
+  await countSlots(limiter, 'high', {clientKey: 'client'});
+
+  expect(await countSlots(limiter, 'low')).toBe(1);
 });
 
 it('keeps slots for a waiting user while an import runs', async () => {
@@ -50,7 +76,7 @@ it('counts each provider separately', async () => {
 
 it('frees only the slots that have left the moving window', async () => {
   const limiter = createLimiter();
-  await countSlots(limiter, 'high', 3);
+  await countSlots(limiter, 'high', {attemptCount: 3});
   vi.setSystemTime(Date.now() + 30_000);
   await countSlots(limiter, 'high');
 
@@ -64,7 +90,7 @@ it('tells a refused caller when a slot frees', async () => {
   await countSlots(limiter, 'low');
   vi.setSystemTime(Date.now() + 20_000);
 
-  await expect(limiter.acquire('low')).rejects.toMatchObject({
+  await expect(limiter.acquire({priority: 'low'})).rejects.toMatchObject({
     retryAfterMs: 41_000,
   });
 });
@@ -80,5 +106,5 @@ it('lets a high priority request wait out a short pause', async () => {
   const limiter = createLimiter();
   await limiter.pause(200);
 
-  expect(await countSlots(limiter, 'high', 1)).toBe(1);
+  expect(await countSlots(limiter, 'high', {attemptCount: 1})).toBe(1);
 });

@@ -1,13 +1,17 @@
 import {callbackify} from 'node:util';
-import rateLimit, {type FastifyRateLimitStore} from '@fastify/rate-limit';
+import rateLimit, {
+  normalizeIP,
+  type FastifyRateLimitStore,
+} from '@fastify/rate-limit';
 import {lt, sql} from 'drizzle-orm';
-import type {FastifyInstance, RouteOptions} from 'fastify';
+import type {FastifyInstance, FastifyRequest, RouteOptions} from 'fastify';
+import {MINUTE_MS} from '../durations';
 import {HttpError} from '../errors';
 import {addPeriodicTask} from '../periodicTask';
 import {rateLimits} from './schema';
 
 const DEFAULT_REQUESTS_PER_MINUTE = 300;
-const CLEANUP_INTERVAL_MS = 10 * 60_000;
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 
 interface Limit {
   max: number;
@@ -19,6 +23,11 @@ declare module 'fastify' {
     /** Counts one hit on `key`, and throws 429 `rateLimited` past the limit. */
     consumeRateLimit(key: string, limit: Limit): Promise<void>;
   }
+}
+
+/** Returns a digest of the client's IPv4 address or IPv6 /64. */
+export function getClientKey(request: FastifyRequest): string {
+  return request.server.secrets.getDigest(normalizeIP(request.ip));
 }
 
 function createRateLimitError(max: number, retryAfterMs: number): HttpError {

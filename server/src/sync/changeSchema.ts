@@ -1,19 +1,13 @@
-import {Type, type Static, type TProperties, type TSchema} from 'typebox';
+import {Type, type Static, type TProperties} from 'typebox';
+import {createNullable, DiscogsId, Uuid} from '../commonSchemas';
 
-const MAX_INTEGER = 2 ** 31 - 1;
 const MAX_DATE_MS = 8.64e15;
 
 /** PostgreSQL stores neither U+0000 nor an unpaired surrogate. */
-const Text = (maxLength: number) =>
+const createText = (maxLength: number) =>
   Type.String({pattern: `^[^\\u0000\\ud800-\\udfff]{0,${maxLength}}$`});
-const Nullable = <Schema extends TSchema>(schema: Schema) =>
-  Type.Union([schema, Type.Null()]);
 
-const Uuid = Type.String({
-  pattern: '^[0-9a-f]{8}-([0-9a-f]{4}-){3}[0-9a-f]{12}$',
-});
 const Timestamp = Type.Integer({minimum: 0, maximum: MAX_DATE_MS});
-const DiscogsId = Type.Integer({minimum: 1, maximum: MAX_INTEGER});
 const Year = Type.Integer({minimum: 0, maximum: 9999});
 
 function createChangeSchema<Table extends string, Fields extends TProperties>(
@@ -26,7 +20,9 @@ function createChangeSchema<Table extends string, Fields extends TProperties>(
       id: Uuid,
       updatedAt: Timestamp,
       /** Null deletes the row, and `updatedAt` is then the deletion time. */
-      fields: Nullable(Type.Object(fields, {additionalProperties: false})),
+      fields: createNullable(
+        Type.Object(fields, {additionalProperties: false}),
+      ),
     },
     {additionalProperties: false},
   );
@@ -35,56 +31,56 @@ function createChangeSchema<Table extends string, Fields extends TProperties>(
 /** The wantlist is the records whose `status` is `wanted`. */
 const RecordChangeSchema = createChangeSchema('records', {
   createdAt: Timestamp,
-  releaseId: Nullable(DiscogsId),
-  masterId: Nullable(DiscogsId),
-  artist: Text(1000),
-  title: Text(1000),
-  label: Nullable(Text(1000)),
-  catalogNo: Nullable(Text(1000)),
-  barcode: Nullable(Text(32)),
-  year: Nullable(Year),
-  format: Nullable(Text(1000)),
-  country: Nullable(Text(100)),
+  releaseId: createNullable(DiscogsId),
+  masterId: createNullable(DiscogsId),
+  artist: createText(1000),
+  title: createText(1000),
+  label: createNullable(createText(1000)),
+  catalogNo: createNullable(createText(1000)),
+  barcode: createNullable(createText(32)),
+  year: createNullable(Year),
+  format: createNullable(createText(1000)),
+  country: createNullable(createText(100)),
   status: Type.Enum(['owned', 'wanted']),
   source: Type.Enum(['sweep', 'dig', 'manual', 'import']),
   confidence: Type.Number({minimum: 0, maximum: 1}),
   manuallyCorrected: Type.Boolean(),
   isPressingConfirmed: Type.Boolean(),
-  notes: Nullable(Text(5000)),
-  rating: Nullable(Type.Integer({minimum: 0, maximum: 5})),
-  mediaCondition: Nullable(Text(100)),
-  sleeveCondition: Nullable(Text(100)),
-  collectionFolder: Nullable(Text(200)),
-  importKey: Nullable(Text(2000)),
+  notes: createNullable(createText(5000)),
+  rating: createNullable(Type.Integer({minimum: 0, maximum: 5})),
+  mediaCondition: createNullable(createText(100)),
+  sleeveCondition: createNullable(createText(100)),
+  collectionFolder: createNullable(createText(200)),
+  importKey: createNullable(createText(2000)),
 });
 
 export const CHANGE_SCHEMAS = [
   RecordChangeSchema,
   createChangeSchema('corrections', {
     createdAt: Timestamp,
-    ocrTextNormalized: Text(2000),
-    releaseId: Nullable(DiscogsId),
-    recordId: Nullable(Uuid),
+    ocrTextNormalized: createText(2000),
+    releaseId: createNullable(DiscogsId),
+    recordId: createNullable(Uuid),
   }),
   createChangeSchema('digs', {
     createdAt: Timestamp,
-    place: Nullable(Text(1000)),
+    place: createNullable(createText(1000)),
     startedAt: Timestamp,
-    endedAt: Nullable(Timestamp),
+    endedAt: createNullable(Timestamp),
   }),
   createChangeSchema('digItems', {
     createdAt: Timestamp,
     digId: Uuid,
-    releaseId: Nullable(DiscogsId),
-    masterId: Nullable(DiscogsId),
-    recordId: Nullable(Uuid),
-    artist: Text(1000),
-    title: Text(1000),
-    year: Nullable(Year),
+    releaseId: createNullable(DiscogsId),
+    masterId: createNullable(DiscogsId),
+    recordId: createNullable(Uuid),
+    artist: createText(1000),
+    title: createText(1000),
+    year: createNullable(Year),
     method: Type.Enum(['cover', 'barcode', 'label', 'typed', 'lookCloser']),
     outcome: Type.Enum(['owned', 'wanted', 'new', 'unknown']),
     listenLater: Type.Boolean(),
-    note: Nullable(Text(5000)),
+    note: createNullable(createText(5000)),
     at: Timestamp,
   }),
 ] as const;

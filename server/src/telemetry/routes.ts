@@ -1,10 +1,12 @@
 import type {FastifyPluginAsyncTypebox} from '@fastify/type-provider-typebox';
 import {Type} from 'typebox';
+import {Uuid} from '../commonSchemas';
+import {HOUR_MS} from '../durations';
 import {addPeriodicTask} from '../periodicTask';
 import {deleteExpiredTelemetry} from './retention';
 import {crashReports, usageEvents} from './schema';
 
-const RETENTION_INTERVAL_MS = 60 * 60_000;
+const RETENTION_INTERVAL_MS = HOUR_MS;
 
 const Timestamp = Type.Integer({
   minimum: 0,
@@ -36,9 +38,7 @@ const UsageEvent = Type.Object(
       'paywallOpened',
       'purchaseFinished',
     ]),
-    installId: Type.String({
-      pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
-    }),
+    installId: Uuid,
     at: Timestamp,
   },
   {additionalProperties: false},
