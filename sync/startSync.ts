@@ -12,7 +12,7 @@ import {
 import {runWhileSignedIn} from './accountTask';
 import {observeStore} from './observeStore';
 import {startRetryingTask} from './retryingTask';
-import {synchronize} from './syncEngine';
+import {syncAccount} from './syncEngine';
 
 /** Writes that follow each other this closely share one sync. */
 const WRITE_DELAY_MS = 1_000;
@@ -29,7 +29,7 @@ function startAccountSync(
     };
     try {
       dispatchUnlessAborted(setSyncPhase('syncing'));
-      const result = await synchronize({database, api, signal}, userId);
+      const result = await syncAccount({database, api, signal}, userId);
       dispatchUnlessAborted(
         result === 'synced' ? completeSync(Date.now()) : setSyncPhase(result),
       );

@@ -6,7 +6,7 @@ import {createStubServer} from '../dev/testing/stubServer';
 import {createTestDatabase} from '../dev/testing/testDatabase';
 import {addTestRecords, createDraft} from '../dev/testing/testRecords';
 import {createTestRuntime} from '../dev/testing/testRuntime';
-import {synchronize} from './syncEngine';
+import {syncAccount} from './syncEngine';
 
 const PULL = 'GET /sync/pull';
 const PUSH = 'POST /sync/push';
@@ -53,7 +53,7 @@ function editRecord(database, record, changes) {
 
 function runSync() {
   const {signal} = new AbortController();
-  return synchronize({...runtime, signal}, 'user');
+  return syncAccount({...runtime, signal}, 'user');
 }
 
 function getStoredRecords() {

@@ -128,7 +128,7 @@ async function pushChanges(context: SyncContext): Promise<void> {
 }
 
 /** Downloads the account's changes, then uploads the phone's queue. */
-export async function synchronize(
+export async function syncAccount(
   context: SyncContext,
   userId: string,
 ): Promise<'synced' | 'ownerConflict'> {

@@ -18,7 +18,7 @@ export function replyWithError(status: number, code: string): RouteHandler {
 export function createStubServer(routes: Record<string, RouteHandler>) {
   const requests: SentRequest[] = [];
 
-  async function fetch(input: RequestInfo | URL): Promise<Response> {
+  async function sendRequest(input: RequestInfo | URL): Promise<Response> {
     const request = new Request(input);
     const url = new URL(request.url);
     const route = `${request.method} ${url.pathname}`;
@@ -36,7 +36,7 @@ export function createStubServer(routes: Record<string, RouteHandler>) {
     requests.filter(request => request.route === route);
 
   return {
-    fetch,
+    fetch: sendRequest,
     routes,
     getRequests,
     getBodies: (route: string) => getRequests(route).map(({body}) => body),

@@ -78,11 +78,11 @@ test('delivers an offline edit that is older than the last pull', async ({
   phoneB,
 }) => {
   const {id} = await withClockOffset(-DAY_MS, () => addRecord(phoneA));
-  await phoneA.synchronize();
+  await phoneA.syncAccount();
   await withClockOffset(-2 * HOUR_MS, () =>
     renameRecord(phoneA, id, 'Edited at 10:00'),
   );
-  await phoneB.synchronize();
+  await phoneB.syncAccount();
 
   await synchronizeInTurn(phoneA, phoneB);
 
@@ -99,7 +99,7 @@ test('keeps a record deleted when a phone returns weeks later with it', async ({
     renameRecord(phoneB, id, 'Old edit'),
   );
   await withClockOffset(-21 * DAY_MS, () => removeRecord(phoneA, id));
-  await phoneA.synchronize();
+  await phoneA.syncAccount();
 
   await synchronizeInTurn(phoneB, phoneA);
 
@@ -114,7 +114,7 @@ test('purges a deleted row once the server has acknowledged it', async ({
 }) => {
   await removeRecord(phoneA, (await addRecord(phoneA)).id);
 
-  await phoneA.synchronize();
+  await phoneA.syncAccount();
 
   expect(await phoneA.database.reader.select().from(records)).toEqual([]);
 });
@@ -132,8 +132,8 @@ for (const [name, offsetMs] of [
       phoneB,
     }) => {
       const {id} = await onPhoneA(() => addRecord(phoneA));
-      await onPhoneA(() => phoneA.synchronize());
-      await phoneB.synchronize();
+      await onPhoneA(() => phoneA.syncAccount());
+      await phoneB.syncAccount();
 
       await renameRecord(phoneB, id, 'From B');
       await synchronizeInTurn(phoneB, phoneA);
@@ -146,8 +146,8 @@ for (const [name, offsetMs] of [
       phoneB,
     }) => {
       const {id} = await addRecord(phoneB);
-      await phoneB.synchronize();
-      await onPhoneA(() => phoneA.synchronize());
+      await phoneB.syncAccount();
+      await onPhoneA(() => phoneA.syncAccount());
 
       await onPhoneA(() => renameRecord(phoneA, id, 'From A'));
       await synchronizeInTurn(phoneA, phoneB);
@@ -166,8 +166,8 @@ for (const [name, offsetMs] of [
         const {id} = await withClockOffset(-2 * DAY_MS, () =>
           addRecord(phoneB),
         );
-        await phoneB.synchronize();
-        await onPhoneA(() => phoneA.synchronize());
+        await phoneB.syncAccount();
+        await onPhoneA(() => phoneA.syncAccount());
 
         await onPhoneA(() => renameRecord(phoneA, id, 'From A'));
         await withClockOffset(delayOfBMs, () =>
@@ -184,9 +184,9 @@ for (const [name, offsetMs] of [
       phoneB,
     }) => {
       const {id} = await onPhoneA(() => addRecord(phoneA));
-      await onPhoneA(() => phoneA.synchronize());
+      await onPhoneA(() => phoneA.syncAccount());
       const deletedRecord = await onPhoneA(() => removeRecord(phoneA, id));
-      await onPhoneA(() => phoneA.synchronize());
+      await onPhoneA(() => phoneA.syncAccount());
 
       await onPhoneA(() =>
         phoneA.database.write(transaction =>

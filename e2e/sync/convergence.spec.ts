@@ -63,7 +63,7 @@ async function synchronizeWithFault(
 ) {
   const {sendRequest} = phone;
   interceptNextPush(phone, handlePush);
-  await phone.synchronize().catch(error => {
+  await phone.syncAccount().catch(error => {
     if (!(error instanceof ApiError && error.isRetryable)) {
       throw error;
     }
@@ -80,7 +80,7 @@ const STEPS = {
       context.history,
       await removeRecord(context.phone, await pickRecordId(context)),
     ),
-  sync: ({phone}) => phone.synchronize(),
+  sync: ({phone}) => phone.syncAccount(),
   syncDuringOutage: ({phone}) =>
     synchronizeWithFault(phone, async () => new Response('', {status: 503})),
   syncWithLostReply: ({phone}) => synchronizeWithFault(phone, dropReply),

@@ -53,7 +53,7 @@ test('neither loses nor doubles a push whose reply is lost', async ({
 }) => {
   await addRecord(phoneA);
   interceptNextPush(phoneA, dropReply);
-  await expect(phoneA.synchronize()).rejects.toMatchObject({code: 'network'});
+  await expect(phoneA.syncAccount()).rejects.toMatchObject({code: 'network'});
 
   await synchronizeInTurn(phoneA, phoneB);
 
@@ -83,7 +83,7 @@ test('neither loses nor doubles rows when the server dies mid-push', async ({
     ]);
     return response;
   });
-  await phoneA.synchronize().catch(() => undefined);
+  await phoneA.syncAccount().catch(() => undefined);
 
   await synchronizeInTurn(phoneA, phoneB);
 
@@ -130,7 +130,7 @@ test("receives a row that another phone pushed between this phone's pull and pus
   await addRecord(phoneA, {title: 'From A'});
   await addRecord(phoneB, {title: 'From B'});
   interceptNextPush(phoneA, async request => {
-    await phoneB.synchronize();
+    await phoneB.syncAccount();
     return fetch(request);
   });
 

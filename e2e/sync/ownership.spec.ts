@@ -20,7 +20,7 @@ test('merges what is on the phone at first sign-in', async ({
   phoneA,
 }) => {
   await addRecord(phoneA, {title: 'In the account'});
-  await phoneA.synchronize();
+  await phoneA.syncAccount();
   const newPhone = await HeadlessPhone.create(server.url);
   await addRecord(newPhone, {title: 'On the phone'});
 
@@ -48,8 +48,8 @@ test.describe('after phone A signs in to another account', () => {
   });
 
   test('uploads nothing until the user chooses', async ({phoneA}) => {
-    const result = await phoneA.synchronize();
-    await otherAccountPhone.synchronize();
+    const result = await phoneA.syncAccount();
+    await otherAccountPhone.syncAccount();
 
     expect(result).toBe('ownerConflict');
     expect(await listTitles(otherAccountPhone)).toEqual(['Second account']);

@@ -54,7 +54,7 @@ export async function listTitles(phone: HeadlessPhone): Promise<string[]> {
 
 export async function synchronizeInTurn(...phones: HeadlessPhone[]) {
   for (const phone of phones) {
-    await phone.synchronize();
+    await phone.syncAccount();
   }
 }
 

@@ -34,7 +34,7 @@ function flushAppearance() {
   return act(() => jest.advanceTimersByTimeAsync(1));
 }
 
-async function navigate(command) {
+async function runNavigation(command) {
   await act(async () => command(getFocusedScreen().screenState.navigator));
   await flushAppearance();
 }
@@ -78,7 +78,7 @@ it('starts on the Shelf tab', () => {
 });
 
 it('pushes a screen inside the tabs, with its props', async () => {
-  await navigate(navigator => navigator.open('DigDetail', {digId: 'a'}));
+  await runNavigation(navigator => navigator.open('DigDetail', {digId: 'a'}));
 
   expect(getFocusedScreen()).toMatchObject({
     route: {name: 'DigDetail', props: {digId: 'a'}},
@@ -87,7 +87,7 @@ it('pushes a screen inside the tabs, with its props', async () => {
 });
 
 it('takes the focus from a screen that a modal covers', async () => {
-  await navigate(navigator => navigator.open('Import', {}));
+  await runNavigation(navigator => navigator.open('Import', {}));
 
   const focusedScreens = listScreens().filter(
     ({screenState}) => screenState.isFocused,
@@ -96,9 +96,9 @@ it('takes the focus from a screen that a modal covers', async () => {
 });
 
 it('gives a screen pushed from a modal no tab bar', async () => {
-  await navigate(navigator => navigator.open('Paywall', {}));
+  await runNavigation(navigator => navigator.open('Paywall', {}));
 
-  await navigate(navigator => navigator.open('Privacy', {}));
+  await runNavigation(navigator => navigator.open('Privacy', {}));
 
   expect(getFocusedScreen()).toMatchObject({
     route: {name: 'Privacy'},
@@ -107,15 +107,15 @@ it('gives a screen pushed from a modal no tab bar', async () => {
 });
 
 it.each(['Privacy', 'Import'])('returns from %s on close', async name => {
-  await navigate(navigator => navigator.open(name, {}));
+  await runNavigation(navigator => navigator.open(name, {}));
 
-  await navigate(navigator => navigator.close());
+  await runNavigation(navigator => navigator.close());
 
   expect(getFocusedScreen().route.name).toBe('Shelf');
 });
 
 it('opens one screen for a double tap', async () => {
-  await navigate(navigator => {
+  await runNavigation(navigator => {
     navigator.open('Privacy', {});
     navigator.open('Privacy', {});
   });
@@ -126,10 +126,10 @@ it('opens one screen for a double tap', async () => {
 });
 
 it('closes one screen for a double tap', async () => {
-  await navigate(navigator => navigator.open('Notices', {}));
-  await navigate(navigator => navigator.open('Privacy', {}));
+  await runNavigation(navigator => navigator.open('Notices', {}));
+  await runNavigation(navigator => navigator.open('Privacy', {}));
 
-  await navigate(navigator =>
+  await runNavigation(navigator =>
     Promise.all([navigator.close(), navigator.close()]),
   );
 
@@ -138,9 +138,9 @@ it('closes one screen for a double tap', async () => {
 
 it('replaces the root of a modal', async () => {
   const setStackRoot = jest.spyOn(Navigation, 'setStackRoot');
-  await navigate(navigator => navigator.open('Import', {}));
+  await runNavigation(navigator => navigator.open('Import', {}));
 
-  await navigate(navigator => navigator.replace('Paywall', {}));
+  await runNavigation(navigator => navigator.replace('Paywall', {}));
 
   // The mock does not render again after `setStackRoot`.
   expect(setStackRoot.mock.lastCall[1].component.passProps).toEqual({
@@ -150,9 +150,9 @@ it('replaces the root of a modal', async () => {
 });
 
 it('dismisses every modal to show a tab', async () => {
-  await navigate(navigator => navigator.open('Import', {}));
+  await runNavigation(navigator => navigator.open('Import', {}));
 
-  await navigate(navigator => navigator.selectTab('Wantlist'));
+  await runNavigation(navigator => navigator.selectTab('Wantlist'));
 
   const visibleScreen = screen.getByTestId(VISIBLE_SCREEN_TEST_ID);
   expect(visibleScreen.findByType(AppRoot).props.route.name).toBe('Wantlist');
@@ -161,7 +161,7 @@ it('dismisses every modal to show a tab', async () => {
 it("calls the screen's handler in place of Android's back action", async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const handler = jest.fn();
-  await navigate(navigator => navigator.interceptBack(handler));
+  await runNavigation(navigator => navigator.interceptBack(handler));
 
   const isHandled = addListener.mock.lastCall[1]();
 
@@ -170,7 +170,7 @@ it("calls the screen's handler in place of Android's back action", async () => {
 });
 
 it('gives a camera screen a light status bar in the light theme', async () => {
-  await navigate(navigator =>
+  await runNavigation(navigator =>
     navigator.open('SpinePhoto', {relativePath: 'a'}),
   );
 

@@ -29,7 +29,7 @@ const TAB_GLYPHS = {
   book: 0xea29,
 };
 
-function rasterize(svg: Buffer, side: number): Sharp {
+function rasterizeSvg(svg: Buffer, side: number): Sharp {
   return sharp(svg, {density: 1200}).resize(side, side);
 }
 
@@ -58,12 +58,12 @@ async function savePng(image: Sharp, filePath: string): Promise<void> {
 async function drawIosImages(): Promise<void> {
   // The App Store rejects an icon with an alpha channel.
   await savePng(
-    rasterize(drawMark(80), 1024).flatten({background: ICON_BACKGROUND}),
+    rasterizeSvg(drawMark(80), 1024).flatten({background: ICON_BACKGROUND}),
     `${IOS_IMAGES}/AppIcon.appiconset/AppIcon.png`,
   );
   for (const scale of [2, 3]) {
     await savePng(
-      rasterize(drawLaunchDisc(), LAUNCH_DISC_SIDE * scale),
+      rasterizeSvg(drawLaunchDisc(), LAUNCH_DISC_SIDE * scale),
       `${IOS_IMAGES}/LaunchDisc.imageset/LaunchDisc@${scale}x.png`,
     );
   }
@@ -74,15 +74,15 @@ async function drawAndroidImages(): Promise<void> {
   const canvasSide = 124;
   for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
     await savePng(
-      rasterize(drawMark(canvasSide), ADAPTIVE_ICON_SIDE * scale),
+      rasterizeSvg(drawMark(canvasSide), ADAPTIVE_ICON_SIDE * scale),
       `${ANDROID_RESOURCES}/mipmap-${density}/ic_launcher_foreground.png`,
     );
     await savePng(
-      rasterize(drawMonochromeMark(canvasSide), ADAPTIVE_ICON_SIDE * scale),
+      rasterizeSvg(drawMonochromeMark(canvasSide), ADAPTIVE_ICON_SIDE * scale),
       `${ANDROID_RESOURCES}/mipmap-${density}/ic_launcher_monochrome.png`,
     );
     await savePng(
-      rasterize(drawLaunchDisc(), LAUNCH_DISC_SIDE * scale),
+      rasterizeSvg(drawLaunchDisc(), LAUNCH_DISC_SIDE * scale),
       `${ANDROID_RESOURCES}/drawable-${density}/launch_disc.png`,
     );
   }

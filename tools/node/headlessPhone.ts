@@ -1,7 +1,7 @@
 import {createApi, readData, type Api} from '../../api/client';
 import {createDatabase, type Database} from '../../database/database';
 import {migrateDatabase} from '../../database/migrate';
-import {synchronize} from '../../sync/syncEngine';
+import {syncAccount} from '../../sync/syncEngine';
 import {openNodeSqlDriver} from './sqlDriver';
 
 /** The app's database, API client and sync engine, with no screens. */
@@ -48,9 +48,9 @@ export class HeadlessPhone {
     this.userId = account.userId;
   }
 
-  synchronize() {
+  syncAccount() {
     const {signal} = new AbortController();
-    return synchronize(
+    return syncAccount(
       {database: this.database, api: this.api, signal},
       this.userId,
     );

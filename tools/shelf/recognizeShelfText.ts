@@ -31,24 +31,24 @@ function sampleBox(
     for (let column = 0; column < width; column++) {
       const along = (column - width / 2) * scale;
       const across = (row - height / 2) * scale;
-      const x = clamp(
+      const x = clampToRange(
         box.center.x + along - box.slope * across,
         image.width - 2,
       );
-      const y = clamp(
+      const y = clampToRange(
         box.center.y + across + box.slope * along,
         image.height - 2,
       );
       for (let channel = 0; channel < 3; channel++) {
         const index = Math.floor(y) * rowStride + Math.floor(x) * 4 + channel;
         const {data} = image;
-        const upper = interpolate(data[index], data[index + 4], x % 1);
-        const lower = interpolate(
+        const upper = interpolateLinearly(data[index], data[index + 4], x % 1);
+        const lower = interpolateLinearly(
           data[index + rowStride],
           data[index + rowStride + 4],
           x % 1,
         );
-        pixels[(row * width + column) * 3 + channel] = interpolate(
+        pixels[(row * width + column) * 3 + channel] = interpolateLinearly(
           upper,
           lower,
           y % 1,
@@ -59,11 +59,11 @@ function sampleBox(
   return pixels;
 }
 
-function clamp(value: number, max: number): number {
+function clampToRange(value: number, max: number): number {
   return Math.min(Math.max(value, 0), max);
 }
 
-function interpolate(a: number, b: number, fraction: number): number {
+function interpolateLinearly(a: number, b: number, fraction: number): number {
   return a + (b - a) * fraction;
 }
 
@@ -107,7 +107,7 @@ function encodeLine(image: RgbaImage, box: TextBox): Uint8Array {
   ink.forEach((level, index) => {
     const row = Math.floor(index / width) + PADDING;
     file[header.length + row * paddedWidth + (index % width) + PADDING] =
-      255 * (1 - clamp((level - paperLevel) / inkRange, 1));
+      255 * (1 - clampToRange((level - paperLevel) / inkRange, 1));
   });
   return file;
 }
