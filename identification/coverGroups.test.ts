@@ -1,7 +1,7 @@
 import {createDraft} from '../dev/testing/testRecords';
 import {MATCH_THRESHOLD} from '../recognition/match';
 import {createAlbum} from './albums';
-import {combineCoverAndText} from './coverGroups';
+import {combineCoverAndText, createCoverGroups} from './coverGroups';
 
 function createGroup(score, ...masterIds) {
   return {
@@ -55,4 +55,30 @@ it('keeps both albums when two covers of one name are tied', () => {
   );
 
   expect(leader.albums).toHaveLength(2);
+});
+
+describe('tied covers', () => {
+  function createTiedCandidates(...titles) {
+    return titles.map((title, index) => ({
+      release: createDraft({releaseId: index + 1, title}),
+      recordId: null,
+      score: 0.7,
+    }));
+  }
+
+  it('are sure of a name that they share', () => {
+    const groups = createCoverGroups(
+      createTiedCandidates('Pink Moon', 'Pink Moon'),
+    );
+
+    expect(groups).toMatchObject([{score: MATCH_THRESHOLD, albums: [{}, {}]}]);
+  });
+
+  it('stay unsure when one has another name', () => {
+    const [leader] = createCoverGroups(
+      createTiedCandidates('Volume 1', 'Volume 1', 'Volume 2'),
+    );
+
+    expect(leader.score).toBeLessThan(MATCH_THRESHOLD);
+  });
 });

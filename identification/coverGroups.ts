@@ -2,6 +2,7 @@ import type {CoverCandidate} from '../recognition/cover/matchEmbedding';
 import {MATCH_THRESHOLD} from '../recognition/match';
 import {getAlbumKey} from '../recognition/release';
 import {createAlbum} from './albums';
+import {getAlbumNameKey} from './ownership';
 import type {AlbumGroup} from './resolveAlbums';
 
 /** A signal weaker than this adds nothing to the other. */
@@ -9,21 +10,34 @@ const MIN_AGREEING_SCORE = 0.3;
 /** A cover candidate this strong stops printed text from naming another album. */
 const MIN_OBJECTING_SCORE = 0.6;
 const DISPUTED_SCORE = MATCH_THRESHOLD - 0.05;
+/** `matchEmbedding` gives this to covers that would match but for each other. */
+const MIN_TIED_SCORE = 0.7;
 
+/**
+ * Covers that tie are unsure. When they also share one name, as with two issues
+ * of one record, that name is sure and the albums form one group.
+ */
 export function createCoverGroups(candidates: CoverCandidate[]): AlbumGroup[] {
-  return candidates.map(({release, recordId, score}) => ({
-    score,
-    albums: [createAlbum(release, score, recordId)],
-  }));
+  const albums = candidates.map(({release, recordId, score}) =>
+    createAlbum(release, score, recordId),
+  );
+  const groups = albums.map(album => ({score: album.score, albums: [album]}));
+  const tied = albums.filter(album => album.score >= MIN_TIED_SCORE);
+  const isNameSure =
+    tied.length > 1 &&
+    tied[0].score < MATCH_THRESHOLD &&
+    new Set(tied.map(getAlbumNameKey)).size === 1;
+  return isNameSure
+    ? [{score: MATCH_THRESHOLD, albums: tied}, ...groups.slice(tied.length)]
+    : groups;
 }
 
 function hasAlbumOf(textGroup: AlbumGroup, coverGroup: AlbumGroup): boolean {
-  const [{release, recordId}] = coverGroup.albums;
-  return (
-    textGroup.albums.some(
-      album => getAlbumKey(album.release) === getAlbumKey(release),
-    ) ||
-    (recordId !== null && (textGroup.recordIds ?? []).includes(recordId))
+  const albumKeys = textGroup.albums.map(album => getAlbumKey(album.release));
+  return coverGroup.albums.some(
+    ({release, recordId}) =>
+      albumKeys.includes(getAlbumKey(release)) ||
+      (recordId !== null && (textGroup.recordIds ?? []).includes(recordId)),
   );
 }
 
