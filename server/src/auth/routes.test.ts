@@ -8,14 +8,14 @@ import {authRoutes} from './routes';
 const database = setUpTestDatabase();
 const auth = await createFakeAuth();
 
-async function post(url, payload, overrides = {}) {
+async function postJson(url, payload, overrides = {}) {
   const app = await createTestApp(database);
   app.register(authRoutes, {...auth, ...overrides});
   return app.inject({method: 'POST', url, payload});
 }
 
 async function getUserId(url, payload) {
-  return (await post(url, payload)).json().account.userId;
+  return (await postJson(url, payload)).json().account.userId;
 }
 
 describe.each([
@@ -25,7 +25,7 @@ describe.each([
   const url = `/auth/${provider}`;
 
   it('returns a session for a valid token', async () => {
-    const response = await post(url, await createCredential());
+    const response = await postJson(url, await createCredential());
 
     expect(response.json()).toEqual({
       token: expect.stringMatching(/^[\w-]{43}$/),
@@ -44,7 +44,7 @@ describe.each([
     ['no expiry', {exp: undefined}],
     ['no subject', {sub: undefined}],
   ])('refuses a token with %s', async (_name, claims) => {
-    const response = await post(url, await createCredential(claims));
+    const response = await postJson(url, await createCredential(claims));
 
     expect([response.statusCode, response.json().code]).toEqual([
       401,
@@ -55,7 +55,7 @@ describe.each([
   it('refuses a token signed with another key', async () => {
     const otherProvider = await createFakeIdentityProvider('unused');
 
-    const response = await post(url, await createCredential(), {
+    const response = await postJson(url, await createCredential(), {
       [provider]: otherProvider,
     });
 
@@ -65,7 +65,7 @@ describe.each([
   it('replies 503 when the signing keys cannot be loaded', async () => {
     const getKey = () => Promise.reject(new TypeError('fetch failed'));
 
-    const response = await post(url, await createCredential(), {
+    const response = await postJson(url, await createCredential(), {
       [provider]: {getKey, audiences: []},
     });
 
@@ -84,7 +84,7 @@ describe.each([
   });
 
   it('does not show an unverified email', async () => {
-    const response = await post(
+    const response = await postJson(
       url,
       await createCredential({email_verified: 'false'}),
     );
@@ -94,7 +94,7 @@ describe.each([
 });
 
 it('refuses text that is not a token', async () => {
-  const response = await post('/auth/google', {idToken: 'not a token'});
+  const response = await postJson('/auth/google', {idToken: 'not a token'});
 
   expect(response.json().code).toBe('invalidCredential');
 });
@@ -104,13 +104,13 @@ it("accepts Google's issuer without a scheme", async () => {
     iss: 'accounts.google.com',
   });
 
-  expect((await post('/auth/google', credential)).statusCode).toBe(200);
+  expect((await postJson('/auth/google', credential)).statusCode).toBe(200);
 });
 
 it('refuses an Apple token issued for another nonce', async () => {
   const credential = await auth.createAppleCredential();
 
-  const response = await post('/auth/apple', {
+  const response = await postJson('/auth/apple', {
     ...credential,
     nonce: 'another-nonce-of-valid-length',
   });
@@ -133,7 +133,7 @@ it('keeps the accounts of two providers apart when subject and email match', asy
 });
 
 it("stores Apple's refresh token encrypted", async () => {
-  await post('/auth/apple', await auth.createAppleCredential());
+  await postJson('/auth/apple', await auth.createAppleCredential());
 
   const [account] = await database.select().from(accounts);
   expect(account.encryptedAppleRefreshToken).toMatch(/^[\w-]{16}\.[\w-]{22}\./);
@@ -142,7 +142,10 @@ it("stores Apple's refresh token encrypted", async () => {
 it('does not store the refresh token of another subject', async () => {
   const credential = await auth.createAppleCredential();
 
-  await post('/auth/apple', {...credential, authorizationCode: 'other-user'});
+  await postJson('/auth/apple', {
+    ...credential,
+    authorizationCode: 'other-user',
+  });
 
   const [account] = await database.select().from(accounts);
   expect(account.encryptedAppleRefreshToken).toBeNull();
@@ -153,7 +156,7 @@ it("signs in when Apple's code exchange fails", async () => {
     exchangeCode: () => Promise.reject(new Error('status 500')),
   };
 
-  const response = await post(
+  const response = await postJson(
     '/auth/apple',
     await auth.createAppleCredential(),
     {appleTokenClient},
