@@ -86,6 +86,7 @@ module.exports = [
       ],
     },
   },
+  {files: ['dev/preview/**'], rules: {'no-alert': 'off'}},
   {
     files: LAYERS.slice(LAYERS.indexOf('navigation')).map(
       layer => `${layer}/**/*.{ts,tsx}`,

@@ -14,7 +14,7 @@ interface PlaceholderArtProps {
   size: number;
 }
 
-export const PlaceholderArt = memo(function PlaceholderArt({
+export const PlaceholderArt = memo(function GeneratedSleeve({
   albumKey,
   artist,
   title,

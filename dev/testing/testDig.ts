@@ -34,7 +34,7 @@ export const NEW = {
   title: 'Remain In Light',
   barcodes: ['0036000291452'],
 };
-export const WANTED_NAMESAKE = {
+const WANTED_NAMESAKE = {
   releaseId: 5,
   masterId: 40,
   artist: 'Peter Gabriel',

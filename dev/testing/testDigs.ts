@@ -16,14 +16,12 @@ export function addTestDig(
   const stamp = createRowStamp();
   const startedAt = fields.startedAt ?? stamp.createdAt;
   return database.write(async transaction => {
-    await transaction
-      .insert(digs)
-      .values({
-        ...stamp,
-        startedAt,
-        endedAt: startedAt + 48 * 60_000,
-        ...fields,
-      });
+    await transaction.insert(digs).values({
+      ...stamp,
+      startedAt,
+      endedAt: startedAt + 48 * 60_000,
+      ...fields,
+    });
     for (const [index, item] of items.entries()) {
       await transaction.insert(digItems).values({
         ...createRowStamp(),

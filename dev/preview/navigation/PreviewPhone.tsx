@@ -16,7 +16,7 @@ interface PreviewScreenProps {
 }
 
 /** Mounts when first focused and then stays mounted, as on a phone. */
-const PreviewScreen = memo(function PreviewScreen({
+const PreviewScreen = memo(function LazyScreen({
   entry,
   isFocused,
   runtimePromise,
@@ -37,7 +37,7 @@ const PreviewScreen = memo(function PreviewScreen({
     isMounted && (
       <div
         data-screen={isFocused ? 'focused' : 'covered'}
-        style={{...SCREEN_STYLE, visibility: isFocused ? 'visible' : 'hidden'}}>
+        style={isFocused ? SCREEN_STYLE : COVERED_SCREEN_STYLE}>
         <AppRoot
           runtimePromise={runtimePromise}
           route={entry.route}
@@ -87,5 +87,6 @@ export function PreviewPhone({navigation, runtime}: PreviewPhoneProps) {
 }
 
 const SCREEN_STYLE = {position: 'absolute', inset: 0, display: 'flex'} as const;
+const COVERED_SCREEN_STYLE = {...SCREEN_STYLE, visibility: 'hidden'} as const;
 
 const styles = StyleSheet.create({fill: {flex: 1}});
