@@ -1,7 +1,10 @@
 import {EMBEDDING_LENGTH} from './model';
 
-/** Two embeddings at least this similar show the same sleeve. */
-export const SAME_SLEEVE_SIMILARITY = 0.6;
+/**
+ * Two embeddings at least this similar show the same sleeve. Two outlines of one
+ * sleeve give about 0.6, and different sleeves rarely exceed 0.3.
+ */
+export const SAME_SLEEVE_SIMILARITY = 0.45;
 
 export const CODE_BYTE_COUNT = EMBEDDING_LENGTH / 8;
 
