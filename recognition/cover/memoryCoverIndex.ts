@@ -40,7 +40,7 @@ function findNearestIndexes(
 
 /**
  * Copies the catalog's codes into memory, 72 bytes a cover. With a JIT, as on
- * the server, scanning them is several times faster than SQLite.
+ * the server, a scan of them avoids SQLite's function calls for every row.
  */
 export async function loadMemoryCoverSource(
   catalog: Catalog,
