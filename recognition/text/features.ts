@@ -11,6 +11,10 @@ import {getMean, type PreparedText} from './preparedText';
 
 const MIN_CONVINCING_SCORE = 5 * MATCH_SCORE;
 
+/** Words that make another record of a title: `Heartbeat City Live`. */
+const VARIANT_WORD_PATTERN =
+  /^(?:live|(?:re)?mix(?:e[sd])?|dubs?|demos|instrumentals?|acoustic|sessions?|vol(?:ume)?|part|pt|i[il]{1,2}|two)$/;
+
 /** Marks the text that is, in full, one of the `readings`. */
 function getRecognizedMask(text: PreparedText, readings: FieldReading[]) {
   const mask = new Uint8Array(text.text.length);
@@ -41,6 +45,9 @@ function describeText(text: PreparedText, explanations: Explanation[]) {
       explanations.map(explanation => explanation[fieldName]),
     );
   return {
+    variantWords: text.words.filter(
+      word => VARIANT_WORD_PATTERN.test(word.text) && !word.line.isDetail,
+    ),
     numberMask,
     artistMask: getMask('artist'),
     titleMask: getMask('title'),
@@ -89,6 +96,12 @@ function getUnexplainedFeatures(
   return [
     ...Object.values(counts).map(scaleCount),
     scaleCount(longestRunLength),
+    Number(
+      masks.variantWords.some(
+        word =>
+          getMean(explainedMask, word) < 0.6 && !text.fillerMask[word.start],
+      ),
+    ),
     (counts.letter + counts.number) / text.text.length,
   ];
 }

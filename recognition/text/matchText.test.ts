@@ -36,6 +36,9 @@ const RELEASES = [
   {...KRAFTWERK, releaseId: 15, title: 'Autobahn = アウトバーン'},
   {releaseId: 16, artist: '!!!', title: ':)'},
   {releaseId: 17, artist: 'Death By Stereo', title: 'Day Of The Death'},
+  {releaseId: 18, artist: 'Julien Doré', title: '&'},
+  {releaseId: 19, artist: 'Yes', title: 'Yes'},
+  {releaseId: 20, artist: 'U2', title: 'War'},
 ];
 
 const ABBEY_ROAD_LABEL = [
@@ -90,6 +93,7 @@ describe('a spine', () => {
     ['an absent album by a known artist', 'MILES DAVIS  ON THE CORNER'],
     ['a known title by another artist', 'FLEETWOOD MAC  GREATEST HITS'],
     ['a title of several artists', 'GREATEST HITS'],
+    ['the absent live album of a title', 'MILES DAVIS  KIND OF BLUE LIVE'],
     ['an artist alone', 'JONI MITCHELL'],
     ['filler alone', 'STEREO'],
   ])('does not match %s', async (_name, text) => {
@@ -182,6 +186,24 @@ describe('a label', () => {
 });
 
 describe('a sleeve', () => {
+  it.each(['=\n\\\n&\nC', 'ee\nYES\n~'])(
+    'finds nothing in the fragments %j',
+    async text => {
+      const {status} = await matchText(catalog, {kind: 'sleeve', text});
+
+      expect(status).toBe('unknown');
+    },
+  );
+
+  it('asks about a name too short to tell from fragments', async () => {
+    const {status} = await matchText(catalog, {
+      kind: 'sleeve',
+      text: 'U2\nWAR',
+    });
+
+    expect(status).toBe('unsure');
+  });
+
   it('matches a title that runs over two lines', async () => {
     const text = 'MILES DAVIS\nSKETCHES\nOF SPAIN';
 

@@ -5,10 +5,15 @@ import {findCatalogNoReleaseIds} from './catalogNos';
 import type {Explanation} from './explainText';
 import {getFeatures} from './features';
 import {getFullRange} from './field';
+import {sumBy} from './fieldFeatures';
 import {getNetworkName, getProbabilities} from './model';
 import {mergeNames, type Name} from './name';
 import {getMean, prepareText, type PreparedText} from './preparedText';
-import {retrieveCatalogNames, retrievePersonalNames} from './retrieveNames';
+import {
+  dropDistantNames,
+  retrieveCatalogNames,
+  retrievePersonalNames,
+} from './retrieveNames';
 import {explainShortlist} from './shortlist';
 import type {
   MatchTextOptions,
@@ -27,11 +32,32 @@ const MIN_OFFERED_SCORE = 0.05;
 /** A name that explains this share of typed text is a search result. */
 const MIN_TYPED_COVERAGE = 0.8;
 
+// OCR reads artwork as short fragments, and some fragment always spells a name.
+// On a label or sleeve, fewer characters than these count for nothing, or
+// allow only a question.
+const MIN_PRINTED_OFFER_LENGTH = 4;
+const MIN_PRINTED_MATCH_LENGTH = 7;
+
 /** Names of one album, such as its original and its translated title. */
 interface NameGroup {
   names: Name[];
   score: number;
   isOffered: boolean;
+}
+
+function getMaxScore(text: PreparedText, explanation: Explanation): number {
+  const {artist, title, catalogNo} = explanation;
+  const readLength = sumBy(
+    [artist, title, catalogNo].flatMap(reading => reading.alignments),
+    alignment => alignment.matchCount,
+  );
+  if (
+    getNetworkName(text.kind) !== 'printed' ||
+    readLength >= MIN_PRINTED_MATCH_LENGTH
+  ) {
+    return 1;
+  }
+  return readLength >= MIN_PRINTED_OFFER_LENGTH ? MATCH_THRESHOLD / 2 : 0;
 }
 
 /** Ranks the names, adding each to a better one that has all its albums. */
@@ -41,7 +67,10 @@ function rankNames(text: PreparedText, explanations: Explanation[]) {
     getFeatures(text, explanations),
   );
   const scoredNames = explanations
-    .map((explanation, index) => ({...explanation, score: scores[index]}))
+    .map((explanation, index) => ({
+      ...explanation,
+      score: Math.min(scores[index], getMaxScore(text, explanation)),
+    }))
     .sort((first, second) => second.score - first.score);
   const groups: NameGroup[] = [];
   for (const {name, score, explainedMask} of scoredNames) {
@@ -123,9 +152,14 @@ export async function matchText(
     retrieveCatalogNames(catalog.connection, text),
     personalNames ? retrievePersonalNames(personalNames, text) : [],
   ]);
+  // On a label, tracks and credits can outweigh the right name's few grams.
+  const closeNames =
+    getNetworkName(text.kind) === 'printed'
+      ? names.flat()
+      : dropDistantNames(names.flat());
   const groups = rankNames(
     text,
-    await explainShortlist(catalog.connection, text, mergeNames(names.flat())),
+    await explainShortlist(catalog.connection, text, mergeNames(closeNames)),
   );
   const offeredGroups = groups.filter(group => group.isOffered);
   const listedGroups = offeredGroups.length > 0 ? offeredGroups : groups;

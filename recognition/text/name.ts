@@ -9,6 +9,8 @@ export interface Name {
   /** The artist, then its printed variations. */
   artists: string[];
   title: string;
+  /** About how many rare grams it shares with the text. Null when not counted. */
+  hitCount: number | null;
   /** About how many characters its labels and catalogue numbers explain. */
   pressingHitLength: number;
   labels: string[];

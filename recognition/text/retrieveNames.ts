@@ -15,6 +15,7 @@ import type {PersonalNameSource} from './types';
 const POSTING_BUDGET = 5000;
 const CATALOG_NAME_COUNT = 40;
 const PREFIX_NAME_COUNT = 20;
+const MAX_CLOSE_HIT_GAP = 6;
 const PERSONAL_RECORD_COUNT = 20;
 const MAX_PERSONAL_GRAM_COUNT = 100;
 /** The trigram index of the user's records cannot find anything shorter. */
@@ -44,7 +45,7 @@ const RETRIEVAL_SQL = `
     select rowid as id, 0 as weight, ? as pressing_weight
     from name_tokens where name_tokens match ? limit ${PREFIX_NAME_COUNT}
   )
-  select id, artist, title, printed_artists, max(pressing_weight)
+  select id, artist, title, printed_artists, max(pressing_weight), max(weight)
   from (select * from gram_hits union all select * from prefix_hits)
   join names using (id)
   group by id order by max(weight) desc, id`;
@@ -64,17 +65,20 @@ export async function retrieveCatalogNames(
     prefixQuery.includes('#') ? text.text.length * RARE_TOKEN_WEIGHT : 0,
     prefixQuery,
   ]);
-  return rows.map(([id, artist, title, printedArtists, pressingWeight]) => ({
-    nameId: Number(id),
-    key: getNameKey(String(artist), String(title)),
-    artists: [String(artist), ...splitList(printedArtists)],
-    title: String(title),
-    pressingHitLength: Number(pressingWeight) / RARE_TOKEN_WEIGHT,
-    labels: [],
-    catalogNos: [],
-    albumIds: [],
-    releaseCount: 0,
-  }));
+  return rows.map(
+    ([id, artist, title, printedArtists, pressingWeight, weight]) => ({
+      nameId: Number(id),
+      key: getNameKey(String(artist), String(title)),
+      artists: [String(artist), ...splitList(printedArtists)],
+      title: String(title),
+      hitCount: Number(weight) / RARE_TOKEN_WEIGHT || null,
+      pressingHitLength: Number(pressingWeight) / RARE_TOKEN_WEIGHT,
+      labels: [],
+      catalogNos: [],
+      albumIds: [],
+      releaseCount: 0,
+    }),
+  );
 }
 
 export async function retrievePersonalNames(
@@ -103,6 +107,7 @@ export async function retrievePersonalNames(
       key: record.nameKey,
       artists: [stripArtistSuffix(record.artist)],
       title: record.title,
+      hitCount: null,
       pressingHitLength: hitKey?.length ?? 0,
       labels: splitList(record.label),
       catalogNos,
@@ -110,4 +115,13 @@ export async function retrievePersonalNames(
       releaseCount: 0,
     };
   });
+}
+
+/** Saves aligning the names that retrieval left far behind the best one. */
+export function dropDistantNames(names: Name[]): Name[] {
+  const bestCount = Math.max(0, ...names.map(name => name.hitCount ?? 0));
+  const minCount = Math.min(bestCount / 2, bestCount - MAX_CLOSE_HIT_GAP);
+  return names.filter(
+    ({hitCount}) => hitCount === null || hitCount >= minCount,
+  );
 }

@@ -13,9 +13,12 @@ export function foldLookAlikes(text: string): string {
   return text.replace(/[01i58]/g, character => LOOK_ALIKES[character]);
 }
 
-/** Returns the normalized words, without `and`, which print often omits. */
+/**
+ * Returns the normalized words, without `&` and `and`, which print often
+ * omits. A lone `and` stays, since it may start a typed name.
+ */
 export function getSearchWords(text: string): string[] {
-  const words = normalizeText(text).split(' ');
+  const words = normalizeText(text.replace(/&/g, ' ')).split(' ');
   return words.filter(
     word => word !== '' && (word !== 'and' || words.length === 1),
   );

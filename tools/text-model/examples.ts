@@ -13,10 +13,10 @@ import type {Random} from './random';
  * for the kinds that buzz with no one looking, which makes them more cautious.
  */
 const ABSENT_SHARES: Record<TextKind, number> = {
-  typed: 0.2,
-  spine: 0.2,
-  label: 0.35,
-  sleeve: 0.35,
+  typed: 0.26,
+  spine: 0.26,
+  label: 1 / 3,
+  sleeve: 1 / 3,
 };
 /** A catalog rarely has all of an artist's albums, so a bare name proves little. */
 const UNSPECIFIC_ABSENT_SHARE = 0.6;
@@ -41,8 +41,8 @@ async function getAlbumNameIds({connection}: Catalog, nameId: number) {
 }
 
 /**
- * Runs generated queries through the matcher, up to its features. Each query
- * gives two examples: one with its album, and one with that album hidden.
+ * Runs generated queries through the matcher, up to its features. Most queries
+ * give two examples: one with its album, and one with that album hidden.
  */
 export async function createExamples(
   catalog: Catalog,
@@ -53,7 +53,7 @@ export async function createExamples(
   const generateQuery = await createQueryGenerator(catalog, random);
   const examples: Example[] = [];
   while (examples.length < queryCount * 2) {
-    const {query, nameId, isSpecific} = await generateQuery(
+    const {query, nameId, isSpecific, isVariant} = await generateQuery(
       random.pickItem(kinds),
     );
     const text = prepareText(query);
@@ -68,13 +68,24 @@ export async function createExamples(
       text,
       await retrieveCatalogNames(catalog.connection, text),
     );
+    const featureRows = getFeatures(text, explanations);
+    if (isVariant) {
+      const labels = explanations.map(() => false);
+      examples.push({
+        featureRows,
+        labels,
+        isAbsent: true,
+        weight: ABSENT_SHARES[text.kind],
+      });
+      continue;
+    }
     const rivals = explanations.filter(explanation => !isExpected(explanation));
     const absentShare = isSpecific
       ? ABSENT_SHARES[text.kind]
       : UNSPECIFIC_ABSENT_SHARE;
     examples.push(
       {
-        featureRows: getFeatures(text, explanations),
+        featureRows,
         labels: explanations.map(isExpected),
         isAbsent: false,
         weight: 1 - absentShare,

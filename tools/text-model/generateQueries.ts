@@ -15,11 +15,32 @@ import type {Random} from './random';
 /** The share of queries drawn by pressing, which favours reissued albums. */
 const BY_PRESSING_SHARE = 0.2;
 
+const VARIANT_SHARE = 0.06;
+const VARIANT_SUFFIXES = [
+  'Live',
+  '- Live',
+  'Remixes',
+  '(Remixes)',
+  'Remixed',
+  'In Dub',
+  'Demos',
+  'Instrumentals',
+  'Acoustic',
+  'Sessions',
+  'II',
+  'III',
+  'Vol. 2',
+  'Volume Two',
+  'Part 2',
+];
+
 export interface GeneratedQuery {
   query: TextQuery;
   nameId: number;
   /** False when the text could be of any album by the artist. */
   isSpecific: boolean;
+  /** True for an invented sequel, live or remix album of the name. */
+  isVariant: boolean;
 }
 
 export async function createQueryGenerator(catalog: Catalog, random: Random) {
@@ -63,11 +84,22 @@ export async function createQueryGenerator(catalog: Catalog, random: Random) {
   return async (kind: TextKind): Promise<GeneratedQuery> => {
     const {release, nameId} = await pickRelease();
     const other = await pickRelease();
-    const fields = getPrintedFields(random, release, other.release);
+    const isVariant = random.hasChance(VARIANT_SHARE);
+    const suffix = random.pickItem(VARIANT_SUFFIXES);
+    const variant = {
+      ...release,
+      title: `${release.title} ${suffix}`,
+      catalogNo: other.release.catalogNo,
+    };
+    const fields = getPrintedFields(
+      random,
+      isVariant ? variant : release,
+      other.release,
+    );
     if (kind === 'typed' || kind === 'spine') {
       const generate = kind === 'typed' ? generateTyped : generateSpine;
       const {text, isSpecific} = generate(random, fields);
-      return {query: {kind, text}, nameId, isSpecific};
+      return {query: {kind, text}, nameId, isSpecific, isVariant};
     }
     const content: PrintedContent = {
       ...fields,
@@ -82,6 +114,11 @@ export async function createQueryGenerator(catalog: Catalog, random: Random) {
     const isFront = kind === 'sleeve' && random.hasChance(0.75);
     const layOut = isFront ? layOutFrontCover : layOutLabel;
     const {lines, isSpecific} = layOut(random, content);
-    return {query: readPrintedLines(random, kind, lines), nameId, isSpecific};
+    return {
+      query: readPrintedLines(random, kind, lines),
+      nameId,
+      isSpecific,
+      isVariant,
+    };
   };
 }
