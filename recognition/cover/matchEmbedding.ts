@@ -30,7 +30,8 @@ const BACKGROUND_RANK_COUNT = 4;
 const LARGE_INDEX_COVER_COUNT = 2000;
 /** The floor under those ranks. A small index lacks the look-alikes to raise it. */
 const MIN_BACKGROUND_SIMILARITY = {large: 0.25, small: 0.34};
-export const MATCH_MARGIN = 0.16;
+/** The best of many views of an unindexed cover seldom reaches this by chance. */
+export const MATCH_MARGIN = 0.19;
 const UNSURE_MARGIN = 0.115;
 /** A runner-up this close to the leader may be the same design in a series. */
 const MIN_LEAD = 0.1;

@@ -1,6 +1,6 @@
 import type {Quadrilateral} from '../frame';
 import type {CoverSource} from './coverIndex';
-import {averageEmbeddings} from './embedding';
+import {averageEmbeddings, getEmbeddingSimilarity} from './embedding';
 import {insetSides, shiftCorners} from './geometry';
 import {
   MATCH_MARGIN,
@@ -9,7 +9,7 @@ import {
 } from './matchEmbedding';
 import {embedView, type CoverModel, type ScaledFrame} from './views';
 
-export interface ViewMatch extends EmbeddingMatch {
+interface View {
   embedding: Float32Array;
   /** In frame pixels, starting at the top left of the art. */
   quadrilateral: Quadrilateral;
@@ -17,12 +17,17 @@ export interface ViewMatch extends EmbeddingMatch {
   turnCount: number;
 }
 
+export interface ViewMatch extends View, EmbeddingMatch {}
+
 /** A view with 0.07 more margin than another weighs twice as much. */
 const WEIGHT_PER_MARGIN = 10;
 /** A narrower match may be a chance one that a later view would beat. */
 const DECISIVE_MARGIN = 0.22;
-/** Refinement also flatters a look-alike, so a match then needs more margin. */
-const REFINED_MATCH_MARGIN = 0.18;
+const HALF_TURN_COUNT = 2;
+/** Added to the match margin for each sign that a match may be a chance one. */
+const MARGIN_PENALTY = 0.03;
+/** A view this similar to its own half turn has little structure. */
+const MIN_SYMMETRIC_SIMILARITY = 0.25;
 
 function findBestMatch(matches: readonly ViewMatch[]): ViewMatch {
   return matches.reduce((best, match) =>
@@ -33,7 +38,6 @@ function findBestMatch(matches: readonly ViewMatch[]): ViewMatch {
 /** Matches views of one frame against the indexes, and remembers each result. */
 export class ViewSearch {
   readonly matches: ViewMatch[] = [];
-  private matchMargin = MATCH_MARGIN;
 
   constructor(
     private readonly model: CoverModel,
@@ -71,7 +75,6 @@ export class ViewSearch {
     start: ViewMatch,
     stepShares: readonly number[],
   ): Promise<void> {
-    this.matchMargin = REFINED_MATCH_MARGIN;
     let best = start;
     for (const step of stepShares) {
       for (let side = 0; side < 4; side++) {
@@ -111,14 +114,38 @@ export class ViewSearch {
     );
   }
 
-  private async tryEmbedding(
-    view: Omit<ViewMatch, keyof EmbeddingMatch>,
-  ): Promise<void> {
-    const match = await matchEmbedding(
-      this.sources,
-      view.embedding,
-      this.matchMargin,
+  /**
+   * Plain art, one line of text or a disc resembles many covers, and also itself
+   * after a half turn. An upside-down view is rarely the right one.
+   */
+  private async getMatchMargin(view: View): Promise<number> {
+    const turnedEmbedding = await embedView(
+      this.model,
+      this.scaledFrame,
+      shiftCorners(view.quadrilateral, HALF_TURN_COUNT),
     );
+    const isSymmetric =
+      getEmbeddingSimilarity(view.embedding, turnedEmbedding) >=
+      MIN_SYMMETRIC_SIMILARITY;
+    const isUpsideDown = view.turnCount === HALF_TURN_COUNT;
+    return (
+      MATCH_MARGIN +
+      (isSymmetric ? MARGIN_PENALTY : 0) +
+      (isUpsideDown ? MARGIN_PENALTY : 0)
+    );
+  }
+
+  private async tryEmbedding(view: View): Promise<void> {
+    let match = await matchEmbedding(this.sources, view.embedding);
+    const isNarrow =
+      match.margin >= MATCH_MARGIN &&
+      match.margin < MATCH_MARGIN + 2 * MARGIN_PENALTY;
+    if (isNarrow) {
+      const matchMargin = await this.getMatchMargin(view);
+      if (match.margin < matchMargin) {
+        match = await matchEmbedding(this.sources, view.embedding, matchMargin);
+      }
+    }
     this.matches.push({...view, ...match});
   }
 }
