@@ -28,7 +28,7 @@ interface IndexCoversResult {
 
 const COVER_FILE_PATTERN = /^(\d+)\.jpg$/;
 /** Two scans of an album that are this similar show one artwork. */
-const SAME_ARTWORK_SIMILARITY = 0.85;
+export const SAME_ARTWORK_SIMILARITY = 0.85;
 
 async function listCoverFiles(directories: readonly string[]) {
   const pathsByReleaseId = new Map<number, string>();
