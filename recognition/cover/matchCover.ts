@@ -61,6 +61,7 @@ async function searchThoroughly(search: ViewSearch, outlines: Quadrilateral[]) {
 /**
  * Tries views of the sleeve in `frame` until one matches an indexed cover. Each
  * costs one index search: at most 28, or 4 upright ones if not `isThorough`.
+ * A narrow match costs one more model run, and one more search if it is demoted.
  */
 export async function matchCover(
   matcher: CoverMatcher,
