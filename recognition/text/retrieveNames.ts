@@ -18,6 +18,7 @@ const PREFIX_NAME_COUNT = 20;
 const MAX_CLOSE_HIT_GAP = 6;
 const PERSONAL_RECORD_COUNT = 20;
 const MAX_PERSONAL_GRAM_COUNT = 100;
+const MAX_DENSE_GRAM_COUNT = 12;
 /** The trigram index of the user's records cannot find anything shorter. */
 const MIN_PERSONAL_GRAM_LENGTH = 3;
 
@@ -86,8 +87,14 @@ export async function retrievePersonalNames(
   text: PreparedText,
 ): Promise<Name[]> {
   const runs = getCatalogNoRuns(text);
-  const grams = [...getWeightedGrams(text)]
-    .filter(([gram]) => gram.length >= MIN_PERSONAL_GRAM_LENGTH)
+  const allGrams = [...getWeightedGrams(text)].filter(
+    ([gram]) => gram.length >= MIN_PERSONAL_GRAM_LENGTH,
+  );
+  // Neighbouring grams overlap, so every second one covers a long text, and
+  // the search ranks half as many postings.
+  const stride = allGrams.length > MAX_DENSE_GRAM_COUNT ? 2 : 1;
+  const grams = allGrams
+    .filter((_, index) => index % stride === 0)
     .sort((first, second) => second[1] - first[1])
     .slice(0, MAX_PERSONAL_GRAM_COUNT)
     .map(([gram]) => gram);
