@@ -14,7 +14,9 @@ export function groupByAlbum<Release extends ReleaseFields>(
   const groups = new Map<string, Release[]>();
   for (const release of releases) {
     const key = getAlbumKey(release);
-    groups.set(key, [...(groups.get(key) ?? []), release]);
+    const group = groups.get(key) ?? [];
+    group.push(release);
+    groups.set(key, group);
   }
   return [...groups.values()];
 }

@@ -1,4 +1,7 @@
-import type {CoverCandidate} from '../recognition/cover/matchEmbedding';
+import {
+  TIED_SCORE,
+  type CoverCandidate,
+} from '../recognition/cover/matchEmbedding';
 import {MATCH_THRESHOLD} from '../recognition/match';
 import {getAlbumKey} from '../recognition/release';
 import {createAlbum} from './albums';
@@ -10,8 +13,6 @@ const MIN_AGREEING_SCORE = 0.3;
 /** A cover candidate this strong stops printed text from naming another album. */
 const MIN_OBJECTING_SCORE = 0.6;
 const DISPUTED_SCORE = MATCH_THRESHOLD - 0.05;
-/** `matchEmbedding` gives this to covers that would match but for each other. */
-const MIN_TIED_SCORE = 0.7;
 
 /**
  * Covers that tie are unsure. When they also share one name, as with two issues
@@ -22,7 +23,7 @@ export function createCoverGroups(candidates: CoverCandidate[]): AlbumGroup[] {
     createAlbum(release, score, recordId),
   );
   const groups = albums.map(album => ({score: album.score, albums: [album]}));
-  const tied = albums.filter(album => album.score >= MIN_TIED_SCORE);
+  const tied = albums.filter(album => album.score >= TIED_SCORE);
   const isNameSure =
     tied.length > 1 &&
     tied[0].score < MATCH_THRESHOLD &&

@@ -43,13 +43,15 @@ export async function loadIndexedCovers(
 
 /** Searches in SQLite, which suits a phone: native speed and no heap. */
 export function createCatalogCoverSource(catalog: Catalog): CoverSource {
+  let versionCheck: Promise<void> | undefined;
   return {
     coverCount: catalog.info.coverCount,
     async findNearest(code, limit) {
       if (catalog.info.coverCount === 0) {
         return [];
       }
-      await assertCoverModelVersion(catalog);
+      versionCheck ??= assertCoverModelVersion(catalog);
+      await versionCheck;
       const rows = await catalog.connection.execute(
         `select release_id, code from covers
          order by vec_distance_hamming(vec_bit(code), vec_bit(?)) limit ?`,

@@ -35,7 +35,8 @@ export const MATCH_MARGIN = 0.19;
 const UNSURE_MARGIN = 0.115;
 /** A runner-up this close to the leader may be the same design in a series. */
 const MIN_LEAD = 0.1;
-const TIED_SCORE = 0.7;
+/** The score of covers that would match but for each other. */
+export const TIED_SCORE = 0.7;
 const SCORE_SLOPE = 15;
 
 /** A logistic curve that crosses `MATCH_THRESHOLD` at `matchMargin`. */
